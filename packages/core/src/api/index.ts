@@ -1,0 +1,3 @@
+export * from './ai';
+export * from './errors';
+export * from './purchases';

@@ -1,0 +1,5 @@
+export * from './catalogue';
+export * from './categories';
+export * from './exercise';
+export * from './lookup';
+export * from './motifs';

@@ -1,0 +1,4 @@
+export * from './analysis';
+export * from './distortions';
+export * from './emotions';
+export * from './journal-entry';

@@ -1,0 +1,3 @@
+export * from './breathing';
+export * from './favourite';
+export * from './practice-session';
