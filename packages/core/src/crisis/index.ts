@@ -1,1 +1,2 @@
+export * from './detect-crisis-risk';
 export * from './safety-plan';
