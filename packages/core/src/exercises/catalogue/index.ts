@@ -1,4 +1,16 @@
 import type { Exercise } from '../exercise';
-import { boxBreath } from './anxiety/box-breath';
+import { anxietyExercises } from './anxiety';
+import { changeExercises } from './change';
+import { mindfulnessExercises } from './mindfulness';
+import { motivationExercises } from './motivation';
+import { panicExercises } from './panic';
+import { stressExercises } from './stress';
 
-export const exerciseCatalogue: readonly Exercise[] = [boxBreath];
+export const exerciseCatalogue: readonly Exercise[] = [
+  ...anxietyExercises,
+  ...stressExercises,
+  ...motivationExercises,
+  ...changeExercises,
+  ...mindfulnessExercises,
+  ...panicExercises,
+];

@@ -1,0 +1,10 @@
+import type { Exercise } from '../../exercise';
+import { afterAnAttack } from './after-an-attack';
+import { understandAnAttack } from './understand-an-attack';
+import { wakingAtNight } from './waking-at-night';
+
+export const panicExercises: readonly Exercise[] = [
+  understandAnAttack,
+  afterAnAttack,
+  wakingAtNight,
+];
