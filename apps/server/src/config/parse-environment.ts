@@ -1,0 +1,17 @@
+import { ArkErrors } from 'arktype';
+
+export class ConfigError extends Error {
+  override readonly name = 'ConfigError';
+}
+
+/** Treats an empty variable as unset. The error names each variable but not its secret value. */
+export function parseEnvironment<Variables>(
+  schema: (variables: unknown) => Variables | ArkErrors,
+  environment: NodeJS.ProcessEnv,
+): Variables {
+  const setVariables = Object.entries(environment).filter(([, value]) => value);
+  const result = schema(Object.fromEntries(setVariables));
+  if (!(result instanceof ArkErrors)) return result;
+  const descriptions = [...result].map((error) => `${error.propString} must be ${error.expected}`);
+  throw new ConfigError(descriptions.join('\n'));
+}

@@ -1,0 +1,29 @@
+import { type } from 'arktype';
+
+import type { LogOptions } from '../logging';
+import { parseEnvironment } from './parse-environment';
+
+export interface ServerConfig {
+  databaseUrl: string;
+  host: string;
+  port: number;
+  log: LogOptions;
+}
+
+const serverVariablesSchema = type({
+  DATABASE_URL: type(/^postgres(ql)?:\/\//).describe('a postgres:// URL'),
+  HOST: "string = '0.0.0.0'",
+  PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
+  LOG_LEVEL: "'silent' | 'error' | 'warn' | 'info' = 'info'",
+});
+
+/** Reads the variables that the production and dev entries share. */
+export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
+  const variables = parseEnvironment(serverVariablesSchema, environment);
+  return {
+    databaseUrl: variables.DATABASE_URL,
+    host: variables.HOST,
+    port: variables.PORT,
+    log: { level: variables.LOG_LEVEL },
+  };
+}

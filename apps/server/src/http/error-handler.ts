@@ -1,0 +1,26 @@
+import { errorCodes, type FastifyReply, type FastifyRequest } from 'fastify';
+
+import { ApiError } from './api-error';
+import { MAX_BODY_BYTES } from './parse-body';
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof errorCodes.FST_ERR_CTP_BODY_TOO_LARGE) {
+    return new ApiError('too_large', `body must be at most ${MAX_BODY_BYTES} bytes`);
+  }
+  if (isUnreadableBodyError(error)) {
+    return new ApiError('invalid_input', 'body must be JSON with content-type application/json');
+  }
+  return new ApiError('internal_error', 'the server failed to process the request');
+}
+
+export function handleError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const apiError = toApiError(error);
+  if (apiError.statusCode >= 500) request.log.error({ err: error }, 'request failed');
+  void reply.code(apiError.statusCode).send(apiError.toBody());
+}
+
+/** Fastify sets a 4xx `statusCode` on each error that it meets while reading a body. */
+function isUnreadableBodyError(error: unknown): boolean {
+  return error instanceof Error && 'statusCode' in error && Number(error.statusCode) < 500;
+}

@@ -1,0 +1,22 @@
+import { ArkErrors, type ArkError } from 'arktype';
+
+import { ApiError } from './api-error';
+
+/** Fits the largest valid request: 40,000 characters of chat, each as a 6-byte JSON escape. */
+export const MAX_BODY_BYTES = 256 * 1024;
+
+const MAX_REPORTED_ERRORS = 5;
+
+/** Returns the validated body, or throws a 400 that names each invalid field. */
+export function parseBody<Body>(schema: (body: unknown) => Body | ArkErrors, body: unknown): Body {
+  const result = schema(body);
+  if (!(result instanceof ArkErrors)) return result;
+  const descriptions = [...result].slice(0, MAX_REPORTED_ERRORS).map(describeError);
+  throw new ApiError('invalid_input', descriptions.join('; '));
+}
+
+// `message` quotes the received value, and so does `expected` in a union error.
+function describeError(error: ArkError): string {
+  const expected = error.code === 'union' ? 'one of the allowed values' : error.expected;
+  return `${error.propString || 'body'} must be ${expected}`;
+}
