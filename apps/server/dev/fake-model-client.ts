@@ -54,7 +54,7 @@ function createChatOutput(lastMessage: string): object {
       reply:
         'Let’s keep it small enough to do on a tired day. Here are three steps for this evening. ' +
         'Change any that don’t fit.',
-      exerciseIds: [],
+      cards: [{ type: 'plan', ref: 'plan' }],
       miniPlan: {
         title: 'A calmer evening',
         steps: [
@@ -71,7 +71,7 @@ function createChatOutput(lastMessage: string): object {
       reply:
         'Let’s slow your breathing first. A steady count gives a busy mind one plain job. ' +
         'Try this, then tell me what you notice.',
-      exerciseIds: [BREATHING_EXERCISE_ID],
+      cards: [{ type: 'exercise', ref: BREATHING_EXERCISE_ID }],
       miniPlan: null,
     };
   }
@@ -80,7 +80,7 @@ function createChatOutput(lastMessage: string): object {
     reply:
       'That sounds like a lot to carry. We can take it one piece at a time. ' +
       'What goes through your mind when it feels heaviest?',
-    exerciseIds: [],
+    cards: [],
     miniPlan: null,
   };
 }

@@ -1,5 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
+import { registerAiRoutes } from './ai/ai-routes';
+import { createAiService, type AiLimits } from './ai/ai-service';
 import type { ModelClient } from './ai/model-client';
 import type { Clock } from './clock';
 import type { Database } from './database/database';
@@ -9,6 +11,7 @@ import { handleError } from './http/error-handler';
 import { MAX_BODY_BYTES } from './http/parse-body';
 import { createLoggerOptions, type LogOptions } from './logging';
 import { createQuotaService } from './quota/quota-service';
+import { registerReportRoutes } from './reports/report-routes';
 import type { PurchaseVerifiers } from './subscriptions/purchase-verifier';
 import { createSubscriptionService } from './subscriptions/subscription-service';
 
@@ -18,6 +21,7 @@ export interface ServerOptions {
   purchaseVerifiers: PurchaseVerifiers;
   clock: Clock;
   log: LogOptions;
+  aiLimits?: Partial<AiLimits>;
 }
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
@@ -26,6 +30,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   const logger = server.log;
   const subscriptionService = createSubscriptionService({ database, clock });
   const quotaService = createQuotaService({ database, subscriptionService, clock, logger });
+  const aiService = createAiService({ ...options, quotaService });
 
   server.setErrorHandler(handleError);
   server.setNotFoundHandler(() => {
@@ -35,6 +40,8 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   // The routes that the app calls.
   await server.register((appScope, _options, done) => {
     requireAnonId(appScope);
+    registerAiRoutes(appScope, aiService);
+    registerReportRoutes(appScope, { database, clock });
     appScope.get('/v1/entitlement', (request) =>
       subscriptionService.getEntitlement(request.anonId),
     );

@@ -13,6 +13,8 @@ export interface EngineConfig {
   baseUrl: string;
   modelName: string;
   apiKey?: string;
+  /** Defaults to `none`, because thinking delays the first sentence and uses up `maxTokens`. */
+  reasoningEffort?: 'none' | 'low' | 'medium' | 'high';
 }
 
 const TEMPERATURE = 0.6;
@@ -37,7 +39,7 @@ export function createHttpModelClient(config: EngineConfig): ModelClient {
         signal.throwIfAborted();
         if (error instanceof ModelError) throw error;
         // The cause is omitted because a parser's error can quote the response.
-        throw new ModelError('unavailable', 'The connection to the engine failed');
+        throw new ModelError('unavailable', 'the connection to the engine failed');
       }
     },
   };
@@ -63,6 +65,7 @@ async function openStream(
       },
       max_tokens: request.maxTokens,
       temperature: TEMPERATURE,
+      reasoning_effort: config.reasoningEffort ?? 'none',
       stream: true,
     }),
     // A redirect would send the user's text to an address that the operator did not configure.
@@ -71,7 +74,7 @@ async function openStream(
   });
   if (!response.ok || !response.body) {
     const reason = classifyFailure(response.status, await response.text());
-    throw new ModelError(reason, `The engine responded with status ${response.status}`);
+    throw new ModelError(reason, `the engine responded with status ${response.status}`);
   }
   return response.body.pipeThrough(new TextDecoderStream());
 }
@@ -88,13 +91,13 @@ async function* readContent(stream: ReadableStream<string>): AsyncIterable<strin
     if (data === '[DONE]') return;
     const chunk = chunkSchema(data);
     if (chunk instanceof type.errors) {
-      throw new ModelError('failed', 'The engine sent an error or an unknown event in mid-stream');
+      throw new ModelError('failed', 'the engine sent an error or an unknown event in mid-stream');
     }
     const [choice] = chunk.choices;
     if (choice?.finish_reason && choice.finish_reason !== 'stop') {
-      throw new ModelError('truncated', 'The engine stopped before the output was complete');
+      throw new ModelError('truncated', 'the engine stopped before the output was complete');
     }
     if (choice?.delta?.content) yield choice.delta.content;
   }
-  throw new ModelError('failed', 'The engine closed the stream before [DONE]');
+  throw new ModelError('failed', 'the engine closed the stream before [DONE]');
 }

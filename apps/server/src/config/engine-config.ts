@@ -7,6 +7,7 @@ const engineVariablesSchema = type({
   MODEL_BASE_URL: type(/^https?:\/\/\S+\/v1$/).describe('an http(s) URL that ends in /v1'),
   MODEL_NAME: 'string',
   'MODEL_API_KEY?': 'string',
+  'MODEL_REASONING_EFFORT?': "'none' | 'low' | 'medium' | 'high'",
 });
 
 export function readEngineConfig(environment: NodeJS.ProcessEnv): EngineConfig {
@@ -15,5 +16,6 @@ export function readEngineConfig(environment: NodeJS.ProcessEnv): EngineConfig {
     baseUrl: variables.MODEL_BASE_URL,
     modelName: variables.MODEL_NAME,
     apiKey: variables.MODEL_API_KEY,
+    reasoningEffort: variables.MODEL_REASONING_EFFORT,
   };
 }

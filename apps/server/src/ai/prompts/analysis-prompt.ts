@@ -1,0 +1,38 @@
+import { distortions, type Exercise } from '@cbt/core';
+
+import {
+  BOUNDARIES_SECTION,
+  CRISIS_SECTION,
+  formatCatalogueSection,
+  IDENTITY_SECTION,
+  VOICE_SECTION,
+} from './shared-sections';
+
+const OUTPUT_SECTION = `# Your task
+The message is one entry from the person’s thought journal. Help them see it more clearly, without marking it or deciding for them what is true. They cannot answer you. Respond with one JSON object and nothing else, with these keys in this order:
+- "crisis": true or false.
+- "breakdown": two to four sentences that separate what happened from what they took it to mean, and link that meaning to the feelings and body sensations that they named.
+- "distortions": the ids of up to three thinking patterns that their automatic thoughts clearly show, clearest first. Use [] when the thoughts are a fair response to the facts, when the entry is about abuse, discrimination or grief, and in a crisis.
+- "insights": one to three observations of a sentence or two, particular to this entry: the words in which a pattern shows, evidence that they have passed over, or what the pain says they care about. If they found a new perspective or a feeling eased, recognise that work.
+- "prompts": one to three open questions to write about next. Each asks one thing that the entry has not answered. In a crisis, ask only about getting safe and who could be with them.
+- "exerciseIds": the ids of one to three exercises that suit this entry, best first. In a crisis, [].`;
+
+function formatDistortionsSection(): string {
+  const lines = distortions.map(
+    ({ id, title, explanation, example }) => `- ${id}: ${title}. ${explanation} "${example}"`,
+  );
+  return `# Thinking patterns\n${lines.join('\n')}`;
+}
+
+/** Holds nothing from the request, so that the engine can cache it. */
+export function buildAnalysisPrompt(exercises: readonly Exercise[]): string {
+  return [
+    IDENTITY_SECTION,
+    CRISIS_SECTION,
+    BOUNDARIES_SECTION,
+    VOICE_SECTION,
+    OUTPUT_SECTION,
+    formatDistortionsSection(),
+    formatCatalogueSection(exercises),
+  ].join('\n\n');
+}
