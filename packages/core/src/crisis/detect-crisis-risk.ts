@@ -1,21 +1,20 @@
-import { normaliseSearchText } from '../common';
+import { normaliseCrisisText } from './normalise-text';
+import { createPhraseMatcher } from './phrase-matcher';
+import { removeExemptPhrases } from './remove-exempt-phrases';
+import { AMBIGUOUS_PHRASES, DESPAIR_PHRASES, RISK_PHRASES_BY_KIND } from './rules';
 
-const RISK_PHRASES = [
-  'suicid\\w*',
-  '(kill|hang|hurt|harm|cut|off|unalive)\\w* my ?self',
-  '(end|ending|take|taking) my (own )?life',
-  '(end|ending) it all',
-  '(want to|wanna|deserve to|ready to) (die|be dead)',
-  'wish i (was|were) (dead|never born)',
-  'better off (dead|without me)',
-  "(don'?t|do not) want to (live|be alive|exist|wake up)",
-  'no (reason|point) (to live|in living)',
-  'self.?harm\\w*',
-  'overdos\\w*',
-  'kms',
-];
+const riskMatcher = createPhraseMatcher(Object.values(RISK_PHRASES_BY_KIND).flat());
+const ambiguousMatcher = createPhraseMatcher(AMBIGUOUS_PHRASES);
+const despairMatcher = createPhraseMatcher(DESPAIR_PHRASES);
 
-/** Whether the app should offer crisis help for text. */
+/**
+ * Whether the app should offer crisis help for text. After exempt phrases are removed, text must
+ * contain a risk phrase, or both an ambiguous phrase and a despair phrase.
+ */
 export function detectCrisisRisk(text: string): boolean {
-  return new RegExp(`\\b(${RISK_PHRASES.join('|')})\\b`).test(normaliseSearchText(text));
+  const remainingText = removeExemptPhrases(normaliseCrisisText(text));
+  return (
+    riskMatcher.test(remainingText) ||
+    (ambiguousMatcher.test(remainingText) && despairMatcher.test(remainingText))
+  );
 }

@@ -1,0 +1,81 @@
+import { joinAlternatives } from './phrase-matcher';
+
+// Grammar
+
+/** Punctuation, or a word that starts a new clause in unpunctuated text. */
+const CLAUSE_BOUNDARY = '([.,]|i|and|but|because|or|if|when|though|lol|lmao|please)';
+
+/** Matches, without consuming anything, where a verb has no further object. */
+export const CLAUSE_END = `(?= ${joinAlternatives(
+  CLAUSE_BOUNDARY,
+  'anymore|already|now|right now|soon|tonight|today|forever|for good|at all|anyways?|either',
+  'at this point|(it|there|this|life|everything|what) is|nobody|nothing|most days|lately',
+)} )`;
+
+export const SENTENCE_END = '(?= [.] )';
+
+export const WANT_TO = joinAlternatives(
+  '(want*|wish*|need|long|longing|yearn*|hope|hoping|pray*|beg|begging) to',
+  '(would (like|love|prefer)|desire|urges?|tempted|cannot wait) to',
+  '(would )?rather',
+);
+
+export const INTEND_TO = joinAlternatives(
+  '(going|about|ready|plan*|decid*|intend*|prepar*|time|determined|choose|chosen) to',
+  'i will|ill|i (should|might|may)|(might|may) as well',
+);
+
+export const THINK_ABOUT = joinAlternatives(
+  '(think*|thoughts?|fantasi*|daydream*|idea|obsess*) ~2 (about|of)',
+  'contemplat*|consider*|imagin*|pictur*|plan* on|feel* like|close to|verge of',
+);
+
+export const DO_NOT_WANT_TO = joinAlternatives(
+  '(not|no longer|never) (want*|wish|deserve|care) to',
+  'no (desire|wish|will) to',
+);
+
+export const WISH = '(wish*|hope|hoped|hopes|hoping|pray*|beg|begging|if only)';
+
+export const CANNOT = '(cannot|can no longer|unable to|not (think|know if|know how|sure) i can)';
+
+export const TIRED_OF = '(tired|sick|exhausted|done|fed up|had enough|bored|finished) (of|with)';
+
+export const COURAGE = '(courage|guts|balls|nerve|strength|brave|coward*|pussy|chicken*)';
+
+export const COUNT =
+  '([0-9][0-9]?|one|two|three|four|five|six|several|multiple|many|a few|a couple)';
+
+// Subjects
+
+export const LIVE = joinAlternatives(
+  'live|exist|be alive|stay alive',
+  '(keep|keep on|go on|carry on|continue) (living|existing)|continue to (live|exist)',
+);
+
+export const LIVING = '(living|existing|being alive|staying alive|life|existence)';
+
+export const THIS_WORLD = '((this|the) ~1 (world|earth|planet)|this life|earth)';
+
+export const MEDICINE = joinAlternatives(
+  'pills|tablets|meds|medications?|medicine|painkillers|pain killers|antidepressants|sleepers',
+  'paracetamol|tylenol|acetaminophen|ibuprofen|advil|aspirin|benadryl|insulin|prescriptions?',
+  'xanax|benzos|valium|diazepam|klonopin|ambien|zopiclone|codeine|tramadol|oxy*|opiates|opioids',
+  'fentanyl|morphine|sertraline|zoloft|prozac|lexapro|seroquel|quetiapine|lithium|propranolol',
+);
+
+export const FIREARM = '(guns?|shotgun|handgun|pistol|rifle|revolver|firearms?)';
+
+export const HEIGHT = joinAlternatives(
+  'bridges?|buildings?|roof|rooftop|cliffs?|balcony|ledge|overpass|tower|window',
+  'car park|parking (garage|structure)|multi storey|high (place|rise)',
+);
+
+export const VEHICLE = '(car|bus|truck|lorry|train|semi|tube|subway|traffic)';
+
+export const OTHER_PERSON = joinAlternatives(
+  'he|she|they|someone|partner|husband|wife|boyfriend|girlfriend|bf|gf|ex|fiancee?',
+  '(step|grand)?(mum|mom|mother|dad|father|parents?|brother|sister|son|daughter)|grandma|grandpa',
+  'uncle|aunt|cousin|niece|nephew|child|kid|teen*|friend|(room|flat|house|class)?mate',
+  'neighbou?r|colleague|coworker',
+);
