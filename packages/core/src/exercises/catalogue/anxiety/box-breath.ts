@@ -43,7 +43,7 @@ export const boxBreath: Exercise = {
     {
       kind: 'input',
       title: 'Look again',
-      body: 'How does that part of you feel now? “The same” is a fair answer.',
+      body: 'How does your body feel now, compared with when you started? “The same” is a fair answer.',
       quotedAnswerId: 'location',
       answerId: 'change',
       label: 'How it felt afterwards',

@@ -33,7 +33,7 @@ export const inYourHands: Exercise = {
     },
     {
       kind: 'timer',
-      title: 'Stop pulling on the cable',
+      title: 'Loosen your grip',
       body: 'In a cable car, gripping the rail doesn’t change the route. For a few breaths, try saying: “I don’t like this, and it isn’t mine to steer.”',
       quotedAnswerId: 'outside',
       seconds: 35,

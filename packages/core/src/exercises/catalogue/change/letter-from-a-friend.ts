@@ -6,7 +6,7 @@ export const letterFromAFriend: Exercise = {
   category: 'change',
   method: 'CBT',
   technique: 'Self-compassion letter',
-  minutes: 4,
+  minutes: 5,
   premium: false,
   motif: 'letter',
   description:
@@ -17,7 +17,7 @@ export const letterFromAFriend: Exercise = {
     {
       kind: 'input',
       title: 'What have you been telling yourself?',
-      body: 'Put down the remark you keep making about how you’re handling things.',
+      body: 'Write down the remark you keep making about how you’re handling things.',
       answerId: 'criticism',
       label: 'What I’ve been telling myself',
       placeholder: 'I should have settled in by now',

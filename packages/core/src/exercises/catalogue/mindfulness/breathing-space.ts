@@ -22,7 +22,7 @@ export const breathingSpace: Exercise = {
     {
       kind: 'timer',
       title: 'Wide: what’s here?',
-      body: 'Take a register. Which thoughts are in? What mood? What is your body doing? Tick each one off without sorting it out.',
+      body: 'What thoughts are going through your mind? What mood are you in? What is your body doing? Note each one, and leave it as it is.',
       seconds: 50,
     },
     {

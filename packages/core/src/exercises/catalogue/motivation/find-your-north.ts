@@ -72,8 +72,8 @@ export const findYourNorth: Exercise = {
     },
     {
       kind: 'text',
-      title: 'A direction, with no finish line',
-      body: 'Nobody arrives at north. However long you’ve been heading somewhere else, you can turn towards it from where you’re standing.',
+      title: 'Check it against the real thing',
+      body: 'After you’ve done it, see whether you felt a little more like yourself. If it felt like homework, you may have picked what you think you ought to value. Come back and try a different word.',
     },
   ],
 };

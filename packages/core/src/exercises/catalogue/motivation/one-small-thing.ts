@@ -57,7 +57,7 @@ export const oneSmallThing: Exercise = {
     {
       kind: 'text',
       title: 'Expect not to fancy it',
-      body: 'When the time comes, you may think “what’s the point?” Go ahead anyway, and check afterwards whether you feel worse, the same or slightly better. The first few goes can be flat. Enjoyment is often the last to arrive.',
+      body: 'When the time comes, you may think “what’s the point?” Do your small thing anyway, and check afterwards whether you feel worse, the same or slightly better. The first few goes can be flat. Enjoyment is often the last to arrive.',
       quotedAnswerId: 'action',
     },
   ],

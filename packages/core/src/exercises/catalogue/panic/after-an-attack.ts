@@ -17,7 +17,7 @@ export const afterAnAttack: Exercise = {
     {
       kind: 'text',
       title: 'The worst has passed',
-      body: 'You may be trembling, tearful or suddenly exhausted. Your body has done the equivalent of a sprint. If this felt unlike your usual attacks, or you have chest pain, get medical help now.',
+      body: 'You may be trembling, tearful or exhausted, as if you’d sprinted. If you have chest pain, fainted or still can’t get your breath, call emergency services. If this was new or unusual for you, get medical advice today.',
     },
     {
       kind: 'breathing',

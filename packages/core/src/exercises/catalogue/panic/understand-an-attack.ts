@@ -6,7 +6,7 @@ export const understandAnAttack: Exercise = {
   category: 'panic',
   method: 'CBT',
   technique: 'Panic cycle psychoeducation',
-  minutes: 2,
+  minutes: 3,
   premium: false,
   motif: 'wave',
   description:

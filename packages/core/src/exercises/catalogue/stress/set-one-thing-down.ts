@@ -64,7 +64,7 @@ export const setOneThingDown: Exercise = {
     },
     {
       kind: 'text',
-      title: 'Carry this one',
+      title: 'Back to what matters',
       body: 'Give the thing you care about your next clear stretch of time. When the other job taps you on the shoulder, the answer is “not today”.',
       quotedAnswerId: 'priority',
     },

@@ -34,13 +34,13 @@ export const tenseAndRelease: Exercise = {
     {
       kind: 'timer',
       title: 'Shoulders',
-      body: 'Lift them towards your ears and keep them there for five. Let them fall. See whether they have another centimetre to go.',
+      body: 'Lift your shoulders towards your ears and keep them there for five. Let them fall. See whether they have another centimetre to go.',
       seconds: 45,
     },
     {
       kind: 'timer',
       title: 'Stomach',
-      body: 'Firm it, as though a cat were about to jump on your lap. After five, let it go round and soft, so that your breath can move it.',
+      body: 'Firm your stomach, as though a cat were about to jump on your lap. After five, let it go round and soft, so that your breath can move it.',
       seconds: 45,
     },
     {

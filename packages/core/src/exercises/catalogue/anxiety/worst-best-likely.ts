@@ -1,0 +1,75 @@
+import type { Exercise } from '../../exercise';
+
+export const worstBestLikely: Exercise = {
+  id: 'anx-worst-best-likely',
+  title: 'Worst, best, most likely',
+  category: 'anxiety',
+  method: 'CBT',
+  technique: 'Decatastrophising',
+  minutes: 6,
+  premium: true,
+  motif: 'telescope',
+  description:
+    'You’ve pictured the disaster in detail. Give the other endings a turn, and work out what you’d do if it did go badly.',
+  whyItHelps:
+    'Dread comes from two guesses: that the worst is likely, and that you couldn’t cope with it. Neither gets checked while you replay the same scene. Here you check both.',
+  steps: [
+    {
+      kind: 'input',
+      title: 'What’s coming up?',
+      body: 'Name something you’re dreading, like an interview or an awkward talk. This isn’t for grave illness or loss. And if you’re afraid someone will hurt you, trust that fear and get help.',
+      answerId: 'event',
+      label: 'What I’m dreading',
+      placeholder: 'Presenting to the whole team on Thursday',
+    },
+    {
+      kind: 'input',
+      title: 'The worst',
+      body: 'You probably know this version by heart. Get it down in a sentence or two, without adding to it.',
+      quotedAnswerId: 'event',
+      answerId: 'worst',
+      label: 'The worst',
+      placeholder: 'I go blank and they decide I’m useless',
+    },
+    {
+      kind: 'input',
+      title: 'The best',
+      body: 'Now be just as extreme in the other direction. It’s allowed to be ridiculous.',
+      quotedAnswerId: 'event',
+      answerId: 'best',
+      label: 'The best',
+      placeholder: 'Applause. Promoted on the spot.',
+    },
+    {
+      kind: 'timer',
+      title: 'Check the record',
+      body: 'Think of the last few times you dreaded something like this. What happened in the end? How often was it either extreme?',
+      seconds: 40,
+    },
+    {
+      kind: 'input',
+      title: 'The most likely',
+      body: 'If you had to bet a week’s money on how it goes, what would you put it on? The true answer is often a bit dull.',
+      quotedAnswerId: 'event',
+      answerId: 'likely',
+      label: 'The most likely',
+      placeholder: 'Shaky start, two questions, then lunch',
+    },
+    {
+      kind: 'input',
+      title: 'And if it did go badly?',
+      body: 'Anxiety freezes the film at the most awful frame. Let it run. What would you do that evening? Who would you tell? Where would you be a month on?',
+      quotedAnswerId: 'worst',
+      answerId: 'coping',
+      label: 'How I would cope',
+      placeholder: 'Cringe, ring Priya, email the slides round',
+    },
+    {
+      kind: 'timer',
+      title: 'Play the likely one through',
+      body: 'Picture the likely version from the start, nerves included. Keep going until it’s over and you’re doing something ordinary afterwards.',
+      quotedAnswerId: 'likely',
+      seconds: 45,
+    },
+  ],
+};

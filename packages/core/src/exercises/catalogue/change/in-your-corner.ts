@@ -1,0 +1,76 @@
+import type { Exercise } from '../../exercise';
+
+export const inYourCorner: Exercise = {
+  id: 'chg-in-your-corner',
+  title: 'Who’s in your corner',
+  category: 'change',
+  method: 'CBT',
+  technique: 'Social support mapping',
+  minutes: 4,
+  premium: true,
+  motif: 'geese',
+  description: 'Work out what kind of help you need, who is good at that kind, and how to ask.',
+  whyItHelps:
+    'People who say “let me know if you need anything” often mean it and have no idea what to do. A small, specific request is easier for you to make and easier for them to grant.',
+  steps: [
+    {
+      kind: 'choice',
+      title: 'What would help most?',
+      body: 'Advice is maddening when you wanted a hug, and the other way round.',
+      answerId: 'need',
+      label: 'The help I need',
+      options: [
+        'Someone to listen',
+        'A practical hand',
+        'Advice from experience',
+        'A laugh and a night off',
+        'Quiet company',
+      ],
+    },
+    {
+      kind: 'timer',
+      title: 'Go through everyone',
+      body: 'Start with the people closest to you, then work outwards: old friends, cousins, neighbours, someone from a past job. Include support groups and helplines.',
+      seconds: 40,
+    },
+    {
+      kind: 'input',
+      title: 'Who is good at that?',
+      body: 'It may not be the person you love most. If nobody comes to mind, which is common after a big change, name a group or service you could try.',
+      quotedAnswerId: 'need',
+      answerId: 'person',
+      label: 'Who I could ask',
+      placeholder: 'Ruth, who went through this last year',
+    },
+    {
+      kind: 'choice',
+      title: 'What makes you hesitate?',
+      body: 'Picture your thumb hovering over their name. Which thought makes you put the phone away?',
+      answerId: 'hesitation',
+      label: 'What holds me back',
+      options: [
+        'They’re busy enough',
+        'I’ve left it too long',
+        'I’m usually the helper',
+        'They might say no',
+        'Nothing, really',
+      ],
+    },
+    {
+      kind: 'timer',
+      title: 'Turn it round',
+      body: 'Imagine they were struggling, and wrote to you out of the blue to ask for the same thing. What would you think of them?',
+      quotedAnswerId: 'hesitation',
+      seconds: 25,
+    },
+    {
+      kind: 'input',
+      title: 'Draft the message',
+      body: 'Say what you’d like and roughly when. You don’t have to explain everything, and whether you send it is up to you.',
+      quotedAnswerId: 'person',
+      answerId: 'message',
+      label: 'My message',
+      placeholder: 'Rough month. Free for a walk on Sunday?',
+    },
+  ],
+};

@@ -1,0 +1,78 @@
+import type { Exercise } from '../../exercise';
+
+export const notKnowing: Exercise = {
+  id: 'chg-not-knowing',
+  title: 'Practise not knowing',
+  category: 'change',
+  method: 'CBT',
+  technique: 'Building tolerance of uncertainty',
+  minutes: 4,
+  premium: true,
+  motif: 'butterfly',
+  description: 'For the in-between time, when there’s no news and you can’t stop checking for it.',
+  whyItHelps:
+    'Checking eases doubt for a moment, which is why the itch comes back stronger. Leaving small questions open shows you that uncertainty is uncomfortable and that you can get through a day with it.',
+  steps: [
+    {
+      kind: 'input',
+      title: 'What can’t you know yet?',
+      body: 'Write a question that only time will answer. If it’s whether you or someone else is safe right now, don’t wait on it: get help.',
+      answerId: 'question',
+      label: 'The open question',
+      placeholder: 'Will I get the flat?',
+    },
+    {
+      kind: 'choice',
+      title: 'How do you try to make sure?',
+      body: 'Pick the one you do even though it has stopped telling you anything new.',
+      quotedAnswerId: 'question',
+      answerId: 'habit',
+      label: 'How I chase certainty',
+      options: [
+        'Refreshing messages',
+        'Searching online',
+        'Asking what people think',
+        'Planning for every outcome',
+        'Assuming the worst',
+      ],
+    },
+    {
+      kind: 'choice',
+      title: 'How long does the relief last?',
+      body: 'Think of the most recent time.',
+      quotedAnswerId: 'habit',
+      answerId: 'relief',
+      label: 'How long the relief lasts',
+      options: ['Most of a day', 'An hour or so', 'A few minutes', 'I feel worse straight away'],
+    },
+    {
+      kind: 'timer',
+      title: 'Leave it unanswered',
+      body: 'Reply with “Maybe, maybe not. I don’t know yet.” Then add nothing. A chrysalis doesn’t open any sooner for being looked at.',
+      quotedAnswerId: 'question',
+      seconds: 45,
+    },
+    {
+      kind: 'input',
+      title: 'Set a sensible ration',
+      body: 'How often would a calm person in your position do this? Keep any checks that a doctor has advised or that keep you safe.',
+      quotedAnswerId: 'habit',
+      answerId: 'limit',
+      label: 'My limit',
+      placeholder: 'Email at noon and five, and that’s all',
+    },
+    {
+      kind: 'choice',
+      title: 'Try a harmless unknown',
+      body: 'Small doses build the same tolerance. Which could you do this week without looking anything up?',
+      answerId: 'practice',
+      label: 'My small unknown',
+      options: [
+        'Order something unfamiliar',
+        'Watch a film, no reviews',
+        'Let someone else make the plan',
+        'Take a different way home',
+      ],
+    },
+  ],
+};

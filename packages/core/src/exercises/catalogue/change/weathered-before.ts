@@ -1,0 +1,67 @@
+import type { Exercise } from '../../exercise';
+
+export const weatheredBefore: Exercise = {
+  id: 'chg-weathered-before',
+  title: 'What got you through before',
+  category: 'change',
+  method: 'CBT',
+  technique: 'Strengths-based resilience',
+  minutes: 4,
+  premium: true,
+  motif: 'oak',
+  description: 'Look at how you handled an earlier upheaval, and borrow your own methods.',
+  whyItHelps:
+    'In a new situation it’s easy to feel like a beginner at everything. But you have ways of coping that you’ve already tested, and they’re easier to use again than someone else’s advice.',
+  steps: [
+    {
+      kind: 'input',
+      title: 'Think of an earlier change',
+      body: 'Recall a change that was hard at the time and feels settled now: a first job, a new school, a move. Steer clear of anything that’s still painful to think about.',
+      answerId: 'past',
+      label: 'Something I came through',
+      placeholder: 'My first winter in Leeds',
+    },
+    {
+      kind: 'timer',
+      title: 'Watch yourself back then',
+      body: 'Look at an average week in the thick of it. What did you keep doing? Who did you let in? What did you tell yourself?',
+      quotedAnswerId: 'past',
+      seconds: 40,
+    },
+    {
+      kind: 'input',
+      title: 'What did you do that helped?',
+      body: '“I just got on with it” hides a lot of skill. Spell out what getting on with it involved.',
+      quotedAnswerId: 'past',
+      answerId: 'methods',
+      label: 'What helped then',
+      placeholder: 'Said yes to things. Cooked properly on Sundays.',
+    },
+    {
+      kind: 'choice',
+      title: 'What would you call that?',
+      body: 'Name it as you would in somebody else.',
+      quotedAnswerId: 'methods',
+      answerId: 'strength',
+      label: 'A strength I’ve used',
+      options: [
+        'Persistence',
+        'Humour',
+        'Reaching out',
+        'Being practical',
+        'Patience',
+        'Faith',
+        'Nerve',
+      ],
+    },
+    {
+      kind: 'input',
+      title: 'Bring it up to date',
+      body: 'This time is different, and may be harder. Which piece would still work, and what would it look like this week?',
+      quotedAnswerId: 'methods',
+      answerId: 'application',
+      label: 'How I’ll use it now',
+      placeholder: 'Say yes to the neighbours’ quiz night',
+    },
+  ],
+};

@@ -1,0 +1,75 @@
+import type { Exercise } from '../../exercise';
+
+export const ruleYouCarry: Exercise = {
+  id: 'str-rule-you-carry',
+  title: 'The rule you carry',
+  category: 'stress',
+  method: 'ACT',
+  technique: 'Workability of personal rules',
+  minutes: 5,
+  premium: true,
+  motif: 'backpack',
+  description:
+    'Find the “I must” behind your overload, and decide whether obeying it every time is getting you the life you want.',
+  whyItHelps:
+    'A rule can sound perfectly right and still wear you out. Asking how it works in practice sidesteps the argument, and lets you keep what you care about without the “always” and “never”.',
+  steps: [
+    {
+      kind: 'choice',
+      title: 'Which rule is yours?',
+      body: 'Think of the last time you kept going when you badly needed to stop. What was the order you were following?',
+      answerId: 'rule',
+      label: 'My rule',
+      options: [
+        'I must get it exactly right',
+        'I must never let anyone down',
+        'I must manage on my own',
+        'I must finish before I rest',
+        'I must always be available',
+      ],
+    },
+    {
+      kind: 'input',
+      title: 'What has it done for you?',
+      body: 'You picked this rule up for a reason. What has it won you, or spared you?',
+      quotedAnswerId: 'rule',
+      answerId: 'benefit',
+      label: 'What it has given me',
+      placeholder: 'People rely on me. I rarely get told off.',
+    },
+    {
+      kind: 'input',
+      title: 'What does it cost you?',
+      body: 'Look at the past month only. What did following it take from you?',
+      quotedAnswerId: 'rule',
+      answerId: 'cost',
+      label: 'What it costs me',
+      placeholder: 'Three late nights, and I snapped at Tom',
+    },
+    {
+      kind: 'input',
+      title: 'What’s the good thing inside it?',
+      body: 'Under most rules is something you care about. Say that part by itself, starting with “I care about”.',
+      quotedAnswerId: 'rule',
+      answerId: 'value',
+      label: 'What I care about',
+      placeholder: 'I care about doing work that helps people',
+    },
+    {
+      kind: 'timer',
+      title: 'Try each on',
+      body: 'Say the “I must” version, then the “I care about” one. Notice your jaw and chest each time. Which leaves you more than one way to act?',
+      quotedAnswerId: 'value',
+      seconds: 30,
+    },
+    {
+      kind: 'input',
+      title: 'Disobey it once',
+      body: 'Find a low-stakes moment this week to hear the rule, and do what you judge best instead.',
+      quotedAnswerId: 'rule',
+      answerId: 'exception',
+      label: 'Where I’ll bend it',
+      placeholder: 'Send Friday’s update after one read-through',
+    },
+  ],
+};
