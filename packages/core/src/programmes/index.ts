@@ -1,1 +1,3 @@
+export * from './catalogue';
+export * from './programme';
 export * from './programme-progress';
