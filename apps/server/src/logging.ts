@@ -8,15 +8,16 @@ export interface LogOptions {
   stream?: { write(line: string): void };
 }
 
-type SerialisedError = {
+interface SerialisedError {
+  [field: string]: unknown;
   type: string;
   message: string;
   stack: string;
-  code?: unknown;
-  cause?: SerialisedError;
-};
+}
 
 const REDACTED = '[redacted]';
+// The fields in which pg, Node and the stores' libraries identify a failure.
+const ERROR_CODE_FIELDS = ['code', 'status', 'httpStatusCode', 'apiError'];
 
 /** Logs only listed fields: Fastify's defaults include the client's address and the URL. */
 export function createLoggerOptions(options: LogOptions): FastifyServerOptions['logger'] {
@@ -35,9 +36,10 @@ export function createLoggerOptions(options: LogOptions): FastifyServerOptions['
 // Libraries quote their input in error messages, so only an ApiError's message is logged.
 function serialiseError(error: unknown): SerialisedError {
   if (!(error instanceof Error)) return { type: typeof error, message: REDACTED, stack: '' };
+  const codes = Object.entries(error).filter(([field]) => ERROR_CODE_FIELDS.includes(field));
   return {
     type: error.constructor.name,
-    code: 'code' in error ? error.code : undefined,
+    ...Object.fromEntries(codes),
     message: error instanceof ApiError ? error.message : REDACTED,
     stack: getStackFrames(error),
     cause: error.cause === undefined ? undefined : serialiseError(error.cause),
@@ -46,5 +48,6 @@ function serialiseError(error: unknown): SerialisedError {
 
 function getStackFrames({ stack = '', message }: Error): string {
   const messageLineCount = message.split('\n').length;
-  return stack.split('\n').slice(messageLineCount).join('\n');
+  const lines = stack.split('\n').slice(messageLineCount);
+  return lines.filter((line) => line.startsWith('    at ')).join('\n');
 }

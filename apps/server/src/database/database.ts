@@ -8,6 +8,19 @@ export type Database = Kysely<Tables>;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 20_000;
 
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), or a socket's error code.
+const UNAVAILABLE_CODE_PATTERN =
+  /^((08|53|57)\w{3}|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND))$/;
+// pg gives no code to a lost connection or a timeout.
+const UNAVAILABLE_MESSAGE_PATTERN =
+  /^(Connection terminated|Client has encountered a connection error|Query read timeout|timeout exceeded when trying to connect)/;
+
+export function isDatabaseUnavailableError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  if ('code' in error) return UNAVAILABLE_CODE_PATTERN.test(String(error.code));
+  return UNAVAILABLE_MESSAGE_PATTERN.test(error.message);
+}
+
 export function createDatabase(databaseUrl: string): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,

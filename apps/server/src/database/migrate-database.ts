@@ -14,5 +14,5 @@ export async function migrateDatabase(database: Database): Promise<void> {
     provider: { getMigrations: () => Promise.resolve(migrations) },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error('failed to migrate the database at DATABASE_URL', { cause: error });
+  if (error instanceof Error) throw error;
 }

@@ -1,11 +1,13 @@
-import type { LocalDate, PlanId, QuotaKind, ReportRequest, StoreId } from '@cbt/core';
+import type { LocalDate, QuotaKind, ReportRequest, StoreId } from '@cbt/core';
 import type { Generated } from 'kysely';
+
+import type { StorePurchase } from '../subscriptions/purchase-verifier';
 
 export interface Tables {
   usageCounters: {
-    anonId: string;
+    /** A free user's anonymous id, or the id of a subscriber's purchase. */
+    ownerId: string;
     kind: QuotaKind;
-    tier: 'free' | 'subscriber';
     periodStart: LocalDate;
     usageCount: number;
   };
@@ -13,20 +15,14 @@ export interface Tables {
     hourStart: Date;
     usageCount: number;
   };
-  purchases: {
+  purchases: Omit<StorePurchase, 'acknowledge'> & {
+    id: Generated<string>;
     store: StoreId;
-    purchaseId: string;
-    environment: 'production' | 'sandbox';
-    plan: PlanId;
-    /** Null when the store grants no access, as after a refund. */
-    entitledUntil: Date | null;
-    willRenew: boolean;
-    needsAcknowledgement: boolean;
-    replacedPurchaseId: string | null;
+    /** When the request that returned this state was sent to the store. */
     checkedAt: Date;
+    nextCheckAt: Date | null;
   };
   purchaseLinks: {
-    store: StoreId;
     purchaseId: string;
     anonId: string;
     linkedAt: Date;

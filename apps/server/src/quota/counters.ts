@@ -14,7 +14,7 @@ export async function incrementUsageCounter(
     .values({ ...key, usageCount: 1 })
     .onConflict((conflict) =>
       conflict
-        .columns(['periodStart', 'anonId', 'kind', 'tier'])
+        .columns(['periodStart', 'ownerId', 'kind'])
         .doUpdateSet((eb) => ({ usageCount: eb('usageCounters.usageCount', '+', 1) }))
         .where('usageCounters.usageCount', '<', limit),
     )
@@ -50,4 +50,15 @@ export async function incrementFreeTrafficCounter(
     )
     .executeTakeFirst();
   return result.numInsertedOrUpdatedRows === 1n;
+}
+
+export async function decrementFreeTrafficCounter(
+  database: Database,
+  hourStart: Date,
+): Promise<void> {
+  await database
+    .updateTable('freeTrafficCounters')
+    .set((eb) => ({ usageCount: eb('usageCount', '-', 1) }))
+    .where('hourStart', '=', hourStart)
+    .execute();
 }

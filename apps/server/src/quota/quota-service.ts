@@ -1,12 +1,19 @@
 import { freeQuotaLimits, getWeekStart, type LocalDate, type QuotaKind } from '@cbt/core';
+import { startOfHour } from 'date-fns/startOfHour';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Clock } from '../clock';
+import {
+  decrementFreeTrafficCounter,
+  decrementUsageCounter,
+  incrementFreeTrafficCounter,
+  incrementUsageCounter,
+  type UsageCounterKey,
+} from './counters';
+import { resolveQuotaDate } from './quota-date';
 import type { Database } from '../database/database';
 import { ApiError } from '../http/api-error';
 import type { SubscriptionService } from '../subscriptions/subscription-service';
-import { decrementUsageCounter, incrementUsageCounter, type UsageCounterKey } from './counters';
-import { resolveQuotaDate } from './quota-date';
 
 export const dailyFairUseLimits: Record<QuotaKind, number> = { message: 300, analysis: 50 };
 
@@ -30,48 +37,59 @@ export interface QuotaService {
 interface QuotaServiceOptions {
   database: Database;
   subscriptionService: SubscriptionService;
+  freeRequestsPerHour: number;
   clock: Clock;
   logger: FastifyBaseLogger;
 }
 
 export function createQuotaService(options: QuotaServiceOptions): QuotaService {
-  const { database, subscriptionService, clock, logger } = options;
+  const { database, subscriptionService, freeRequestsPerHour, clock, logger } = options;
 
-  async function countSubscriberRequest(key: UsageCounterKey): Promise<void> {
+  function logReleaseFailure(error: unknown): void {
+    logger.error({ err: error }, 'quota release failed');
+  }
+
+  async function reserveSubscriberQuota(key: UsageCounterKey): Promise<QuotaReservation> {
     const limit = dailyFairUseLimits[key.kind];
     if (!(await incrementUsageCounter(database, key, limit))) {
       throw new ApiError('fair_use_exceeded', `the daily ${key.kind} limit of ${limit} is used`);
     }
+    return {
+      isSubscriber: true,
+      release: () => decrementUsageCounter(database, key).catch(logReleaseFailure),
+    };
   }
 
-  async function countFreeRequest(key: UsageCounterKey): Promise<void> {
+  async function reserveFreeQuota(key: UsageCounterKey): Promise<QuotaReservation> {
     const limit = freeQuotaLimits[key.kind];
-    if (!(await incrementUsageCounter(database, key, limit))) {
-      throw new ApiError('quota_exceeded', `the free ${key.kind} limit of ${limit} is used`);
-    }
-  }
-
-  async function releaseQuota(key: UsageCounterKey): Promise<void> {
-    try {
-      await decrementUsageCounter(database, key);
-    } catch (error) {
-      logger.error({ err: error }, 'quota release failed');
-    }
+    const hourStart = startOfHour(clock.now());
+    await database.transaction().execute(async (transaction) => {
+      if (!(await incrementUsageCounter(transaction, key, limit))) {
+        throw new ApiError('quota_exceeded', `the free ${key.kind} limit of ${limit} is used`);
+      }
+      if (!(await incrementFreeTrafficCounter(transaction, hourStart, freeRequestsPerHour))) {
+        throw new ApiError('busy', 'the hourly budget for free requests is used');
+      }
+    });
+    return {
+      isSubscriber: false,
+      async release() {
+        await decrementUsageCounter(database, key).catch(logReleaseFailure);
+        await decrementFreeTrafficCounter(database, hourStart).catch(logReleaseFailure);
+      },
+    };
   }
 
   return {
     async reserveQuota({ anonId, kind, localDate }) {
       const quotaDate = resolveQuotaDate(localDate, clock.now());
-      const { active: isSubscriber } = await subscriptionService.getEntitlement(anonId);
-      const isWeekly = kind === 'analysis' && !isSubscriber;
-      const key: UsageCounterKey = {
-        anonId,
-        kind,
-        tier: isSubscriber ? 'subscriber' : 'free',
-        periodStart: isWeekly ? getWeekStart(quotaDate) : quotaDate,
-      };
-      await (isSubscriber ? countSubscriberRequest(key) : countFreeRequest(key));
-      return { isSubscriber, release: () => releaseQuota(key) };
+      const purchase = await subscriptionService.findActivePurchase(anonId);
+      // Counting by purchase stops a subscriber from resetting the limit with a new id.
+      if (purchase) {
+        return reserveSubscriberQuota({ ownerId: purchase.id, kind, periodStart: quotaDate });
+      }
+      const periodStart = kind === 'analysis' ? getWeekStart(quotaDate) : quotaDate;
+      return reserveFreeQuota({ ownerId: anonId, kind, periodStart });
     },
   };
 }

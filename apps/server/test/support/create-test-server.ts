@@ -1,19 +1,26 @@
-import { addYears } from 'date-fns/addYears';
-import { randomUUID } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 
-import type { ServerOptions } from '../../src/build-server';
-import { startTestServer } from './start-test-server';
-import { createTestClock } from './test-clock';
+import { startTestServer, type TestServerOptions } from './start-test-server';
+import { createTestClock, TEST_DATE } from './test-clock';
+import { createFakeModelClient } from '../../dev/fake-model-client';
 
 export const TEST_ANON_ID = '5b0f7c1e-3a52-4d8b-9c64-2e7a1f90d3b6';
+export const TEST_HEADERS = {
+  authorization: `Bearer ${TEST_ANON_ID}`,
+  'content-type': 'application/json',
+};
+export const TEST_CHAT_BODY = {
+  messages: [{ role: 'user', content: 'I feel tense' }],
+  localDate: TEST_DATE,
+};
 
 /** Starts a server whose clock is at TEST_NOW, and closes it when the current test ends. */
-export async function createTestServer(overrides: Partial<Omit<ServerOptions, 'clock'>> = {}) {
+export async function createTestServer(overrides: Omit<TestServerOptions, 'clock'> = {}) {
   const clock = createTestClock();
-  const { close, ...testServer } = await startTestServer({ clock, ...overrides });
+  const modelClient = createFakeModelClient({ tokenDelayMs: 0 });
+  const { close, ...testServer } = await startTestServer({ clock, modelClient, ...overrides });
   onTestFinished(close);
-  const { server, database } = testServer;
+  const { server } = testServer;
 
   function get(url: string, anonId = TEST_ANON_ID) {
     return server.inject({ url, headers: { authorization: `Bearer ${anonId}` } });
@@ -25,24 +32,16 @@ export async function createTestServer(overrides: Partial<Omit<ServerOptions, 'c
   }
 
   async function grantSubscription(anonId = TEST_ANON_ID) {
-    const key = { store: 'apple', purchaseId: randomUUID() } as const;
-    await database
-      .insertInto('purchases')
-      .values({
-        ...key,
-        environment: 'sandbox',
-        plan: 'yearly',
-        entitledUntil: addYears(clock.now(), 1),
-        willRenew: true,
-        needsAcknowledgement: false,
-        checkedAt: clock.now(),
-      })
-      .execute();
-    await database
-      .insertInto('purchaseLinks')
-      .values({ ...key, anonId, linkedAt: clock.now() })
-      .execute();
+    await post('/v1/purchases', { store: 'apple', purchaseToken: `fake:yearly:${anonId}` }, anonId);
   }
 
-  return { ...testServer, clock, get, post, grantSubscription };
+  async function getEntitlement(anonId = TEST_ANON_ID) {
+    return (await get('/v1/entitlement', anonId)).json();
+  }
+
+  function postChat({ anonId = TEST_ANON_ID, localDate = TEST_DATE } = {}) {
+    return post('/v1/chat', { ...TEST_CHAT_BODY, localDate }, anonId);
+  }
+
+  return { ...testServer, clock, get, post, grantSubscription, getEntitlement, postChat };
 }

@@ -3,12 +3,11 @@ import { sql, type Kysely } from 'kysely';
 export async function createTables(database: Kysely<unknown>): Promise<void> {
   await sql`
     CREATE TABLE usage_counters (
-      anon_id uuid NOT NULL,
+      owner_id uuid NOT NULL,
       kind text NOT NULL,
-      tier text NOT NULL,
       period_start date NOT NULL,
       usage_count integer NOT NULL,
-      PRIMARY KEY (period_start, anon_id, kind, tier)
+      PRIMARY KEY (period_start, owner_id, kind)
     );
 
     CREATE TABLE free_traffic_counters (
@@ -17,26 +16,26 @@ export async function createTables(database: Kysely<unknown>): Promise<void> {
     );
 
     CREATE TABLE purchases (
+      id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       store text NOT NULL,
-      purchase_id text NOT NULL,
+      store_purchase_id text NOT NULL,
       environment text NOT NULL,
       plan text NOT NULL,
       entitled_until timestamptz,
       will_renew boolean NOT NULL,
-      needs_acknowledgement boolean NOT NULL,
-      replaced_purchase_id text,
+      replaced_store_purchase_id text,
       checked_at timestamptz NOT NULL,
-      PRIMARY KEY (store, purchase_id)
+      next_check_at timestamptz,
+      UNIQUE (store, store_purchase_id)
     );
-    CREATE INDEX ON purchases (store, replaced_purchase_id);
+    CREATE INDEX ON purchases (store, replaced_store_purchase_id);
+    CREATE INDEX ON purchases (next_check_at);
 
     CREATE TABLE purchase_links (
-      store text NOT NULL,
-      purchase_id text NOT NULL,
+      purchase_id uuid NOT NULL REFERENCES purchases ON DELETE CASCADE,
       anon_id uuid NOT NULL,
       linked_at timestamptz NOT NULL,
-      PRIMARY KEY (store, purchase_id, anon_id),
-      FOREIGN KEY (store, purchase_id) REFERENCES purchases ON DELETE CASCADE
+      PRIMARY KEY (purchase_id, anon_id)
     );
     CREATE INDEX ON purchase_links (anon_id);
 
