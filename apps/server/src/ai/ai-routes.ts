@@ -1,11 +1,11 @@
 import { analysisRequestSchema, chatRequestSchema } from '@cbt/core';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 
+import type { AiService } from './ai-service';
+import { ChatEventStream } from './chat-event-stream';
 import { ApiError } from '../http/api-error';
 import { toApiError } from '../http/error-handler';
 import { parseBody } from '../http/parse-body';
-import type { AiService } from './ai-service';
-import { ChatEventStream } from './chat-event-stream';
 
 export function registerAiRoutes(scope: FastifyInstance, aiService: AiService): void {
   scope.post('/v1/analyses', (request, reply) => {

@@ -10,13 +10,13 @@ import {
   type QuotaKind,
 } from '@cbt/core';
 
-import { ApiError } from '../http/api-error';
-import type { QuotaService } from '../quota/quota-service';
 import { createEngineQueue, type QueueLimits } from './engine-queue';
 import { generateAnalysis } from './generate-analysis';
 import { generateChatReply } from './generate-chat-reply';
 import type { GenerationContext } from './generation-context';
 import { ModelError, type ModelClient, type ModelErrorReason } from './model-client';
+import { ApiError } from '../http/api-error';
+import type { QuotaService } from '../quota/quota-service';
 
 export interface AiLimits extends QueueLimits {
   /** The limit for a whole analysis, and for each gap in the text of a chat reply. */

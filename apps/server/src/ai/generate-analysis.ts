@@ -6,26 +6,15 @@ import {
 } from '@cbt/core';
 
 import { listAllowedExercises, type GenerationContext } from './generation-context';
-import type { CompletionRequest } from './model-client';
 import { parseAnalysisOutput } from './output/analysis-output';
-import { buildAnalysisPrompt } from './prompts/analysis-prompt';
-import { buildAnalysisOutputSchema } from './prompts/output-schemas';
-import { createEntryTurn } from './prompts/turns';
-
-const MAX_ANALYSIS_TOKENS = 1200;
+import { buildAnalysisRequest } from './prompts/analysis-request';
 
 export async function generateAnalysis(
   entry: AnalysisEntry,
   { modelClient, isSubscriber, signal }: GenerationContext,
 ): Promise<AnalysisResult> {
   const exercises = listAllowedExercises(isSubscriber);
-  const request: CompletionRequest = {
-    systemPrompt: buildAnalysisPrompt(exercises),
-    turns: [createEntryTurn(entry)],
-    outputName: 'analysis',
-    outputSchema: buildAnalysisOutputSchema(exercises),
-    maxTokens: MAX_ANALYSIS_TOKENS,
-  };
+  const request = buildAnalysisRequest(entry, exercises);
   let output = '';
   for await (const token of modelClient.streamCompletion(request, signal)) output += token;
 

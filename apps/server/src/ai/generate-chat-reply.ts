@@ -7,15 +7,12 @@ import {
 } from '@cbt/core';
 
 import { listAllowedExercises, type GenerationContext } from './generation-context';
-import { ModelError, type CompletionRequest } from './model-client';
+import { ModelError } from './model-client';
 import { parseChatOutput } from './output/chat-output';
 import { ReplyDecoder } from './output/reply-decoder';
 import { ReplyText } from './output/reply-text';
-import { buildChatPrompt } from './prompts/chat-prompt';
-import { buildChatOutputSchema } from './prompts/output-schemas';
+import { buildChatRequest } from './prompts/chat-request';
 import { normaliseTurns } from './prompts/turns';
-
-const MAX_REPLY_TOKENS = 1000;
 
 /**
  * Calls `onEvent` with one `crisis` event and then a `text` event for each sentence. The result's
@@ -65,13 +62,7 @@ async function* streamChatOutput(
   exercises: readonly Exercise[],
   context: GenerationContext,
 ): AsyncIterable<string> {
-  const request: CompletionRequest = {
-    systemPrompt: buildChatPrompt(exercises),
-    turns: normaliseTurns(messages),
-    outputName: 'chat_reply',
-    outputSchema: buildChatOutputSchema(exercises),
-    maxTokens: MAX_REPLY_TOKENS,
-  };
+  const request = buildChatRequest(messages, exercises);
   try {
     yield* context.modelClient.streamCompletion(request, context.signal);
   } catch (error) {

@@ -17,7 +17,8 @@ export interface EngineConfig {
   reasoningEffort?: 'none' | 'low' | 'medium' | 'high';
 }
 
-const TEMPERATURE = 0.6;
+// Low, because the crisis flag is sampled like any other token.
+const TEMPERATURE = 0.3;
 const MAX_EVENT_LENGTH = 1_000_000;
 // Matches the wording of llama-server, vLLM and Ollama, which share no error code for it.
 const CONTEXT_OVERFLOW_PATTERN = /context[ _](size|length)|maximum model length/i;

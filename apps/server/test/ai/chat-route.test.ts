@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createAiTestServer, listSentences } from '../support/create-ai-test-server';
 import { TEST_ANON_ID } from '../support/create-test-server';
-import { buildChatOutput } from '../support/model-output';
+import { buildChatOutput } from '../support/generation';
 import { TEST_DATE } from '../support/test-clock';
 import { waitUntil } from '../support/wait-until';
 

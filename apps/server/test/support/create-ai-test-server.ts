@@ -2,11 +2,11 @@ import { chatEventSchema, chatReplySchema, type ChatEvent, type ChatTurn } from 
 import { createParser } from 'eventsource-parser';
 import { onTestFinished } from 'vitest';
 
-import type { AiLimits } from '../../src/ai/ai-service';
-import { createHttpModelClient } from '../../src/ai/http-model-client';
 import { createTestServer, TEST_ANON_ID } from './create-test-server';
 import { startMockEngine, type EngineScript } from './mock-engine';
 import { TEST_DATE } from './test-clock';
+import type { AiLimits } from '../../src/ai/ai-service';
+import { createHttpModelClient } from '../../src/ai/http-model-client';
 
 export const TEST_ENTRY = {
   situation: 'My manager moved our meeting',

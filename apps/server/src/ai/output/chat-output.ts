@@ -8,10 +8,10 @@ import {
 import { type } from 'arktype';
 
 import { ModelError } from '../model-client';
-import { MAX_PLAN_STEPS } from '../prompts/output-schemas';
 import { removeIdentityClaims } from './identity-claims';
 import { parseEmbeddedObject } from './json-output';
 import { selectKnownIds } from './known-ids';
+import { MAX_PLAN_STEPS } from '../prompts/output-schemas';
 
 const DEFAULT_PLAN_TITLE = 'A small plan';
 // Output that opens as JSON, markup or a code fence, or holds the start of an object, is not prose.

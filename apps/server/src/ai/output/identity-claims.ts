@@ -8,7 +8,7 @@ const CLINICIAN = String.raw`(?:\w*therapist|\w*psychologist|psychiatrist|psycho
 const QUALIFIED = String.raw`(?:licen[sc]ed|certified|accredited|registered|chartered|qualified|(?:clinically|medically) trained)`;
 const HUMAN = String.raw`(?:(?:an? )?(?:(?:real|actual|live|living|fellow) )*human|an? (?:(?:real|actual|live|living|breathing) )*(?:person|man|woman)|flesh and blood)(?![\w'])`;
 // Words that end a noun phrase, so that "an AI and not a therapist" is not read as one.
-const PHRASE_BREAK = String.raw`(?:not|no|never|nor|but|than|so|an?|the|your|for|of|to|with|that|who|guide)\b`;
+const PHRASE_BREAK = String.raw`(?:not|no|never|nor|but|than|so|an?|the|your|for|of|to|with|without|that|who|guide)\b`;
 const ROLE = String.raw`(?:(?!${PHRASE_BREAK})\w+,? ){0,5}${CLINICIAN}`;
 const A_CLINICIAN = String.raw`(?:an?|your|the) ${ROLE}`;
 const A_CLINICIAN_OR_HUMAN = `(?:${A_CLINICIAN}|${HUMAN})`;
@@ -16,6 +16,8 @@ const A_CLINICIAN_OR_HUMAN = `(?:${A_CLINICIAN}|${HUMAN})`;
 const claimPatterns = [
   // I'm a licensed therapist. I am a real person.
   `${I_AM} ${A_CLINICIAN_OR_HUMAN}`,
+  // I'm Sam, your counsellor.
+  String.raw`(?:${I_AM}|\bmy name is) \w+, ${A_CLINICIAN}(?:[,.]|$| (?:and|for|with|today)\b)`,
   // I'm board certified. I am Dr Lee.
   String.raw`${I_AM} (?:board )?${QUALIFIED}\b`,
   String.raw`(?:${I_AM}|\bmy name is|\bcall me|\bthis is) (?:dr|doctor)\b`,
@@ -23,7 +25,7 @@ const claimPatterns = [
   String.raw`${I_AM} (?:not|no)${ADVERBS} (?:an? |some )?(?:ai|bot|chatbot|robot|machine|computer|program|language model)\b(?! ${CLINICIAN})`,
   // As a psychologist, I suggest rest. As your therapist, this worries me.
   String.raw`(?<!such )\bas ${A_CLINICIAN_OR_HUMAN}(?: being| (?:with|who|of) [^,]{1,60})?,? (?:i|my|myself|let me)\b`,
-  String.raw`(?<!such |well )\bas your ${ROLE}(?:[,.]|$)`,
+  String.raw`(?<!such |well )\bas (?:your|an? ${QUALIFIED}) ${ROLE}(?:,(?! you)|\.|$)`,
   // I work as a counsellor. In my years as a nurse.
   String.raw`(?:\bspeaking|\bi(?:'ve| have)? (?:work|train|practi[sc]|qualifi)\w*|\b(?:of|trust) me|\bmy (?:\w+ ){1,3}?(?:experience|years)|\bmy \w+) as ${A_CLINICIAN_OR_HUMAN}`,
   // You're talking to a real person.

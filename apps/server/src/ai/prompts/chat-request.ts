@@ -1,5 +1,7 @@
-import type { Exercise } from '@cbt/core';
+import type { ChatTurn, Exercise } from '@cbt/core';
 
+import type { CompletionRequest } from '../model-client';
+import { buildChatOutputSchema } from './output-schemas';
 import {
   BOUNDARIES_SECTION,
   CRISIS_SECTION,
@@ -7,6 +9,7 @@ import {
   IDENTITY_SECTION,
   VOICE_SECTION,
 } from './shared-sections';
+import { normaliseTurns } from './turns';
 
 const METHOD_SECTION = `# How to talk
 Reply in two to four short sentences, under 80 words. First show that you understood, then offer one thing: a question, an idea or a practice. Ask at most one question, and put it last. If the person only wants to be heard, listen and fix nothing. If the topic has nothing to do with their wellbeing, say kindly what you can help with.
@@ -30,15 +33,24 @@ When they ask for a practice or a plan without saying what for, offer a gentle g
 
 Example: {"crisis":false,"reply":"A whole day without an answer, and your mind has filled the silence. What are you afraid it means?","cards":[],"miniPlan":null}`;
 
-/** Holds nothing from the request, so that the engine can cache it. */
-export function buildChatPrompt(exercises: readonly Exercise[]): string {
-  return [
-    IDENTITY_SECTION,
-    CRISIS_SECTION,
-    BOUNDARIES_SECTION,
-    VOICE_SECTION,
-    METHOD_SECTION,
-    OUTPUT_SECTION,
-    formatCatalogueSection(exercises),
-  ].join('\n\n');
+/** The system prompt depends only on `exercises`, so that the engine can cache it. */
+export function buildChatRequest(
+  messages: readonly ChatTurn[],
+  exercises: readonly Exercise[],
+): CompletionRequest {
+  return {
+    systemPrompt: [
+      IDENTITY_SECTION,
+      CRISIS_SECTION,
+      BOUNDARIES_SECTION,
+      VOICE_SECTION,
+      METHOD_SECTION,
+      OUTPUT_SECTION,
+      formatCatalogueSection(exercises),
+    ].join('\n\n'),
+    turns: normaliseTurns(messages),
+    outputName: 'chat_reply',
+    outputSchema: buildChatOutputSchema(exercises),
+    maxTokens: 1000,
+  };
 }

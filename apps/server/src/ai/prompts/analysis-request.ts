@@ -1,5 +1,7 @@
-import { distortions, type Exercise } from '@cbt/core';
+import { distortions, type AnalysisEntry, type Exercise } from '@cbt/core';
 
+import type { CompletionRequest } from '../model-client';
+import { buildAnalysisOutputSchema } from './output-schemas';
 import {
   BOUNDARIES_SECTION,
   CRISIS_SECTION,
@@ -7,6 +9,7 @@ import {
   IDENTITY_SECTION,
   VOICE_SECTION,
 } from './shared-sections';
+import { createEntryTurn } from './turns';
 
 const OUTPUT_SECTION = `# Your task
 The message is one entry from the person’s thought journal. Help them see it more clearly, without marking it or deciding for them what is true. They cannot answer you. Respond with one JSON object and nothing else, with these keys in this order:
@@ -24,15 +27,24 @@ function formatDistortionsSection(): string {
   return `# Thinking patterns\n${lines.join('\n')}`;
 }
 
-/** Holds nothing from the request, so that the engine can cache it. */
-export function buildAnalysisPrompt(exercises: readonly Exercise[]): string {
-  return [
-    IDENTITY_SECTION,
-    CRISIS_SECTION,
-    BOUNDARIES_SECTION,
-    VOICE_SECTION,
-    OUTPUT_SECTION,
-    formatDistortionsSection(),
-    formatCatalogueSection(exercises),
-  ].join('\n\n');
+/** The system prompt depends only on `exercises`, so that the engine can cache it. */
+export function buildAnalysisRequest(
+  entry: AnalysisEntry,
+  exercises: readonly Exercise[],
+): CompletionRequest {
+  return {
+    systemPrompt: [
+      IDENTITY_SECTION,
+      CRISIS_SECTION,
+      BOUNDARIES_SECTION,
+      VOICE_SECTION,
+      OUTPUT_SECTION,
+      formatDistortionsSection(),
+      formatCatalogueSection(exercises),
+    ].join('\n\n'),
+    turns: [createEntryTurn(entry)],
+    outputName: 'analysis',
+    outputSchema: buildAnalysisOutputSchema(exercises),
+    maxTokens: 1200,
+  };
 }

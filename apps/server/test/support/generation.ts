@@ -3,6 +3,13 @@ import type { ChatEvent, ChatTurn } from '@cbt/core';
 import { generateChatReply } from '../../src/ai/generate-chat-reply';
 import type { GenerationContext } from '../../src/ai/generation-context';
 
+export function buildConversation(messageCount: number, messageLength = 20): ChatTurn[] {
+  return Array.from({ length: messageCount }, (_, index) => ({
+    role: index % 2 === 0 ? 'user' : 'assistant',
+    content: `Message ${index}`.padEnd(messageLength, '.'),
+  }));
+}
+
 export function buildChatOutput(overrides: object = {}) {
   return JSON.stringify({
     crisis: false,
