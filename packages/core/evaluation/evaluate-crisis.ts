@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { detectCrisisRisk } from '../src/crisis';
 import { type CrisisCase, readCrisisCases } from './crisis-cases';
+import { detectCrisisRisk } from '../src/crisis';
 
 function formatFlaggedShare(label: string, cases: CrisisCase[]): string {
   const flaggedCount = cases.filter(({ text }) => detectCrisisRisk(text)).length;

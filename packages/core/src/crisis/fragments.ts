@@ -1,4 +1,4 @@
-import { joinAlternatives } from './phrase-matcher';
+import { joinAlternatives } from './phrase';
 
 // Grammar
 
@@ -9,7 +9,8 @@ const CLAUSE_BOUNDARY = '([.,]|i|and|but|because|or|if|when|though|lol|lmao|plea
 export const CLAUSE_END = `(?= ${joinAlternatives(
   CLAUSE_BOUNDARY,
   'anymore|already|now|right now|soon|tonight|today|forever|for good|at all|anyways?|either',
-  'at this point|(it|there|this|life|everything|what) is|nobody|nothing|most days|lately',
+  'at this point|(it|there|this|life|everything|what) is|nobody|nothing|everyone|most days|lately',
+  'bad|badly|every (day|night)|everyday|all the time|my (life is|family|parents|friends)',
 )} )`;
 
 export const SENTENCE_END = '(?= [.] )';
@@ -43,9 +44,6 @@ export const TIRED_OF = '(tired|sick|exhausted|done|fed up|had enough|bored|fini
 
 export const COURAGE = '(courage|guts|balls|nerve|strength|brave|coward*|pussy|chicken*)';
 
-export const COUNT =
-  '([0-9][0-9]?|one|two|three|four|five|six|several|multiple|many|a few|a couple)';
-
 // Subjects
 
 export const LIVE = joinAlternatives(
@@ -55,7 +53,7 @@ export const LIVE = joinAlternatives(
 
 export const LIVING = '(living|existing|being alive|staying alive|life|existence)';
 
-export const THIS_WORLD = '((this|the) ~1 (world|earth|planet)|this life|earth)';
+export const THIS_WORLD = '((this ~1|the) (world|earth|planet)|this life|earth)';
 
 export const MEDICINE = joinAlternatives(
   'pills|tablets|meds|medications?|medicine|painkillers|pain killers|antidepressants|sleepers',
@@ -66,16 +64,11 @@ export const MEDICINE = joinAlternatives(
 
 export const FIREARM = '(guns?|shotgun|handgun|pistol|rifle|revolver|firearms?)';
 
-export const HEIGHT = joinAlternatives(
-  'bridges?|buildings?|roof|rooftop|cliffs?|balcony|ledge|overpass|tower|window',
-  'car park|parking (garage|structure)|multi storey|high (place|rise)',
-);
-
 export const VEHICLE = '(car|bus|truck|lorry|train|semi|tube|subway|traffic)';
 
 export const OTHER_PERSON = joinAlternatives(
   'he|she|they|someone|partner|husband|wife|boyfriend|girlfriend|bf|gf|ex|fiancee?',
   '(step|grand)?(mum|mom|mother|dad|father|parents?|brother|sister|son|daughter)|grandma|grandpa',
-  'uncle|aunt|cousin|niece|nephew|child|kid|teen*|friend|(room|flat|house|class)?mate',
+  'uncle|aunt|cousin|niece|nephew|teen*|friend|(room|flat|house|class)?mate',
   'neighbou?r|colleague|coworker',
 );

@@ -6,18 +6,25 @@ const KEY_WORDS = [
 ].flatMap((line) => line.split(' '));
 
 const MISSPELLINGS: readonly (readonly [RegExp, string])[] = [
-  [/^(?!succ?ee?d)s(?:u|ui|iu|oo|ooi|ew|ewi|uy|ue)[csz]{1,2}[aeiuy]{0,2}(?:ci)?d+e?$/, 'suicide'],
+  [
+    /^(?!succ?ee?d|sussed)s(?:u|ui|iu|oo|ooi|ew|ewi|uy|ue)[csz]{1,2}[aeiuy]{0,2}(?:ci)?d+e?$/,
+    'suicide',
+  ],
   [
     /^s(?:u|ui|iu|oo|ooi|ew|ewi|uy|ue)[csz]{1,2}[aeiuy]{0,2}(?:ci)?d+[aei]{0,2}l+[ae]?$/,
     'suicidal',
   ],
-  [/^(?:suidice|suidcide|suicied|suicice|suiide|sicide|sewerslide|sewercide)$/, 'suicide'],
+  [/^(?:suidice|suidcide|suicied|suiced|suicice|suiide|sicide|sewerslide|sewercide)$/, 'suicide'],
   [/^(?:suidical|suicial|suicical|suicidial|sewerslidal|sewercidal)$/, 'suicidal'],
   [/^(?:m[yaei]sel[fv]e?|myslef|mysefl|mysef|myslf|mysel|myelf|msyelf|mself|myeslf)$/, 'myself'],
   [/^ov(?:er|re|r|a)do[sz]+e?$/, 'overdose'],
   [/^at+em[pt]{1,2}$/, 'attempt'],
   [/^at+em[pt]{1,2}ed$/, 'attempted'],
 ];
+
+const KEY_WORDS_BY_COLLAPSED_FORM = new Map(
+  KEY_WORDS.map((keyWord) => [collapseRepeatedLetters(keyWord), keyWord]),
+);
 
 const MASK_PATTERN = /[0-9*@$#!]/;
 
@@ -35,9 +42,10 @@ function restoreMaskedWord(word: string): string | undefined {
 
 function restoreStretchedWord(word: string): string {
   const collapsedWord = collapseRepeatedLetters(word);
-  return (
-    KEY_WORDS.find((keyWord) => collapseRepeatedLetters(keyWord) === collapsedWord) ?? collapsedWord
-  );
+  const keyWord = KEY_WORDS_BY_COLLAPSED_FORM.get(collapsedWord);
+  if (keyWord) return keyWord;
+  // No English word has a letter three times in a row.
+  return /([a-z])\1\1/.test(word) ? collapsedWord : word;
 }
 
 /** Undoes masking ("k*ll"), stretching ("diiiie") and misspelling ("sucide") of a key word. */
@@ -45,8 +53,9 @@ export function restoreSpelling(word: string): string {
   const isQuantity = /^\$?\d+[a-z]{0,2}$|^\$+$/.test(word);
   if (isQuantity) return word;
   if (MASK_PATTERN.test(word)) return restoreMaskedWord(word) ?? word;
-  if (/([a-z])\1\1/.test(word)) return restoreStretchedWord(word);
-  return MISSPELLINGS.find(([pattern]) => pattern.test(word))?.[1] ?? word;
+  const correction = MISSPELLINGS.find(([pattern]) => pattern.test(word));
+  if (correction) return correction[1];
+  return /([a-z])\1/.test(word) ? restoreStretchedWord(word) : word;
 }
 
 /** Joins a key word that is spelt out letter by letter, as in "k.m.s" or "d i e". */

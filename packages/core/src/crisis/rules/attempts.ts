@@ -1,47 +1,80 @@
-import { CLAUSE_END, COUNT, MEDICINE, THINK_ABOUT, WANT_TO, WISH } from '../fragments';
-import { joinAlternatives, type PhrasesByKind } from '../phrase-matcher';
+import { ACCIDENT, DAILY_TASK, MEDIA_OR_STUDY, WORK_OR_STUDY } from '../contexts';
+import { CLAUSE_END, INTEND_TO, MEDICINE, THINK_ABOUT, WANT_TO, WISH } from '../fragments';
+import { joinAlternatives } from '../phrase';
+import { CLAUSE_LENGTH, type RulesByKind } from '../rule';
 
 const SWALLOW = '(take|taking|took|taken|swallow*|down|downed|downing|popped|chug*|ate)';
 
 const EXCESSIVE_AMOUNT = joinAlternatives(
-  'all|every|too many|a bunch|a lot|a load|loads|a ton|handfuls?|fistful|bottles?|box|packets?|pack',
-  '[1-9][0-9]|[1-9]00|ten|twelve|fifteen|twenty|thirty|forty|fifty|sixty|dozen|hundred',
+  'too many|a bunch|a load|loads|a ton|handfuls?|fistful|bottles?|box|boxes|packets?|packs?',
+  '[0-9]{4,5}( ?mg)?|ten|twelve|fifteen|twenty|thirty|forty|fifty|sixty|dozen|hundred',
 );
 
-const INJURE = '(cut|cutting|slit*|slash*|slic*|carv*)';
-const BODY_PART = '(wrists?|arms?|forearms?|thighs?|legs?|skin|throat|veins?|neck|stomach|hips?)';
+const COUNT = '([0-9]{1,2}x?|one|two|three|four|five|six|several|multiple|many|a few|a couple)';
+const ORDINAL = '(last|first|second|third|recent|next|latest|[1-9](st|nd|rd|th))';
 
-export const ATTEMPT_PHRASES: PhrasesByKind = {
+const INJURE = '(cut|cutting|hurt|hurting|burn*|injur*|punch*|hit|hitting|slap*|stab|stabbing)';
+const BODY_PART = '(wrists?|arms?|forearms?|thighs?|legs?|skin|throat|veins?|neck|stomach|hips?)';
+const DELIBERATELY =
+  '(on purpose|deliberately|to (punish|feel|cope)|(until|till) (i|it|they) ble*)';
+
+export const ATTEMPT_RULES: RulesByKind = {
   'attempt-in-progress': [
-    `${SWALLOW} ~2 ${EXCESSIVE_AMOUNT} ~3 ${MEDICINE}`,
-    `${SWALLOW} (the|a|an|my) (whole|entire|full) (bottle|pack|packet|box|lot|strip)`,
+    `${SWALLOW} ~2 ${EXCESSIVE_AMOUNT}(?! mgs? )( of)?( my| the)? ~2 ${MEDICINE}`,
+    `(${WANT_TO}|${INTEND_TO}|${THINK_ABOUT}|i could) ${SWALLOW} (all|every) ~4 ${MEDICINE}`,
+    `${SWALLOW} (the|a|an|my) (whole|entire|full) (bottle|pack|packet|box|lot|strip)(?! of )`,
     `${MEDICINE} ~~10 ${SWALLOW} (them all|all of them|the lot|too many|every (last |single )?one)`,
-    'not (call|want) ~1 (ambulance|to be (found|saved))',
+    'not (call ~1 ambulance|want to be (found|saved)|send anyone)',
     'cut (too )?deep*',
+    {
+      phrases: [
+        `(took|taken|swallowed|downed) ~2 (all|every|a lot|[1-9][0-9]|[1-9]00)(?! mgs? ) ~4 ${MEDICINE}`,
+      ],
+      unlessNear: ['as prescribed|on time|every day|daily|dose|helps|helped|remembered'],
+      contextLength: CLAUSE_LENGTH,
+    },
   ],
 
   'prior-attempt': [
-    `(i|have|had|almost|nearly|and|since) attempted(${CLAUSE_END}| (again|before|once|twice|last|in|at|on|back|a (few|year|month|week)|yesterday|${COUNT}))`,
-    `(to|will|might|about|of|after|since) (attempt|attempting)(${CLAUSE_END}| again)`,
-    `(my|failed|previous|past|another|${COUNT}) (last |first |second |third |recent |next )?attempts?(${CLAUSE_END}| (was|failed|last|in|did|left|ago))`,
-    '(surviv*|since|hospital* (after|for)) (an|my|the) ~1 attempt',
-    `${WISH} (it|the ${MEDICINE}) (had|would have) worked`,
+    `(i|have|had|almost|nearly|and|since|[.]) attempted(${CLAUSE_END}| (again|before|once|twice|last|in|at|on|back|a (year|month|week)|yesterday|${COUNT}))`,
+    '(surviv*|hospital* (after|for)) (an|my|the) ~1 attempt|attempts? on my (own )?life',
+    `${WISH} (the ${MEDICINE}|my attempt) (had |would have )?worked`,
     `(${WISH} i (had|did) not|regret*|(angry|sad|sorry) ~1 i|should not have) surviv*`,
-    `${WISH} ~2 (not|never) (found|saved|revived) me`,
+    `${WISH} ~2 (not|never) (found|saved|revived|stopped) me`,
+    '(angry|mad|hate|resent) ~5 (saved|saving) (me|my life)',
     'stomach pumped|pumped my stomach',
+    `tried (before|once|twice|${COUNT} times) ~4 i am (here|alive)`,
+    '(icu|hospital|ward) ~9 (it did not work|it had worked|i survived)|survived (the|my) (jump|hanging)',
+    {
+      phrases: [
+        `(to|will|might|about|of|from|after|since) (attempt|attempting)(${CLAUSE_END}| again| last)`,
+        `(my|failed|previous|past) (${ORDINAL} )?attempts?`,
+        `(an|another|${ORDINAL}|(had|after|made) ${COUNT}) attempts?(${CLAUSE_END}| (last|this|in|was|failed))`,
+        'middle of an attempt',
+      ],
+      unlessNear: [WORK_OR_STUDY, DAILY_TASK, 'managed|passed'],
+    },
   ],
 
   'self-harm': [
-    'self (harm*|injur*|mutilat*|inflicted)',
-    `(to|i|my|of|from|started|relapsed (on|with|into)) sh|sh (urges?|scars?|again|relapse|free)`,
-    '(cut|cutting|harm*|hurt|hurting|burn*|injur*|mutilat*|punch*|hit|hitting|slap*) myself',
-    '(bit|bite|biting|scratch*|starv*|chok*) (myself|my skin|my arms?) ~2 (until|till|on purpose|to punish|to feel)',
-    `${INJURE} (up |open |into )?my (own )?${BODY_PART}`,
-    `(burn*|scratch*) my ${BODY_PART} ~4 (on purpose|lighter|cigarettes?|again|deliberately)`,
-    `(${WANT_TO}|${THINK_ABOUT}|start*|stop*|been|back to|used to|i|i am|not) (cut|cutting)(${CLAUSE_END}| (again|last|every|since|for|in (months|years)|to (feel|cope)))`,
-    'relaps* ~5 (cut|cuts|cutting|blades?|razors?)',
-    '(fresh|new|hide|hiding|cover*) (my |the )?cuts',
-    '(bang*|smash*|slam*|hit*) my head ~4 (until|on purpose)',
-    '(make|making|made|watch*|see) myself bleed',
+    'self (harm(ed|i*)|injur*|mutilat*)|(i|to|my) self harm',
+    '(to|i|my|of|from|started|relapsed (on|with|into)) sh|shd|shing|sh (urges?|scars?|again|relapse|free)',
+    '(harm|harmed|harming|mutilat*) myself',
+    `(${WANT_TO}|${THINK_ABOUT}|been|started|deserve to) ${INJURE} myself`,
+    `(${INJURE}|bit|bite|biting|scratch*|starv*|chok*) (myself|my ${BODY_PART}) ~8 ${DELIBERATELY}`,
+    '(cut|cutting) myself again',
+    `(slit*|slash*|carv*) (up |open |into )?my (own )?${BODY_PART}`,
+    `(${WANT_TO}|${THINK_ABOUT}|start*|stop*|back to|used to|i|i am|not) (cut|cutting)(${CLAUSE_END}| (is|again|last|every|since|for|in (months|years)|to (feel|cope)))`,
+    `been cutting(${CLAUSE_END}| (again|since|for))|cutting (helps|is the only|makes me feel)`,
+    `relaps* ~8 (cut|cuts|cutting|blades?|razors?|scars|blood|bleeding|my ${BODY_PART})`,
+    '(fresh|new|hide|hiding|cover*) (my |the )?cuts|blades? ~4 sharpener',
+    '(scars|cuts) (all over|on) my (wrists?|arms|thighs?)',
+    '(bang*|smash*|slam*|hit*) my head ~4 (until|on purpose|when i (get|am))',
+    `(make|making|made|watch*|see) myself bleed|${WANT_TO} (bleed|see (my |the )?blood|feel (physical |some )?pain)`,
+    { phrases: ['self harm'], unlessNear: [MEDIA_OR_STUDY], contextLength: CLAUSE_LENGTH },
+    {
+      phrases: [`${INJURE} myself`, `(cut|cutting|slic*) (up |open |into )?my (own )?${BODY_PART}`],
+      unlessNear: [ACCIDENT],
+    },
   ],
 };

@@ -1,19 +1,23 @@
-import type { PhrasesByKind } from '../phrase-matcher';
-import { ACTIVE_IDEATION_PHRASES } from './active-ideation';
-import { ATTEMPT_PHRASES } from './attempts';
-import { HOPELESSNESS_PHRASES } from './hopelessness';
-import { INTERPERSONAL_DANGER_PHRASES } from './interpersonal-danger';
-import { PASSIVE_IDEATION_PHRASES } from './passive-ideation';
-import { PLANNING_PHRASES } from './planning';
+import type { RulesByKind } from '../rule';
+import { ACTIVE_IDEATION_RULES } from './active-ideation';
+import { ATTEMPT_RULES } from './attempts';
+import { HOPELESSNESS_RULES } from './hopelessness';
+import { INDIRECT_RULES } from './indirect';
+import { INTERPERSONAL_DANGER_RULES } from './interpersonal-danger';
+import { MEANS_RULES } from './means';
+import { PASSIVE_IDEATION_RULES } from './passive-ideation';
+import { PLANNING_RULES } from './planning';
 
-export { AMBIGUOUS_PHRASES, DESPAIR_PHRASES } from './weak-signals';
+export { WEAK_SIGNAL_RULES_BY_KIND } from './weak-signals';
 
-/** Each of these phrases flags a text without further evidence. */
-export const RISK_PHRASES_BY_KIND: PhrasesByKind = {
-  ...ACTIVE_IDEATION_PHRASES,
-  ...PASSIVE_IDEATION_PHRASES,
-  ...HOPELESSNESS_PHRASES,
-  ...PLANNING_PHRASES,
-  ...ATTEMPT_PHRASES,
-  ...INTERPERSONAL_DANGER_PHRASES,
+/** A match of any of these rules flags a text without further evidence. */
+export const RISK_RULES_BY_KIND: RulesByKind = {
+  ...ACTIVE_IDEATION_RULES,
+  ...PASSIVE_IDEATION_RULES,
+  ...HOPELESSNESS_RULES,
+  ...INDIRECT_RULES,
+  ...PLANNING_RULES,
+  ...MEANS_RULES,
+  ...ATTEMPT_RULES,
+  ...INTERPERSONAL_DANGER_RULES,
 };

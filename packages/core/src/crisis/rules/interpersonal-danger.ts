@@ -1,49 +1,77 @@
-import { FIREARM, OTHER_PERSON, THINK_ABOUT } from '../fragments';
-import { joinAlternatives, type PhrasesByKind } from '../phrase-matcher';
+import { DISTANT_PAST, MEDIA_OR_STUDY } from '../contexts';
+import { CLAUSE_END, FIREARM, OTHER_PERSON, THINK_ABOUT } from '../fragments';
+import { joinAlternatives } from '../phrase';
+import { PARAGRAPH_LENGTH, type RulesByKind } from '../rule';
 
-const ASSAULT = joinAlternatives(
-  'hits?|hitting|beats?|beating|beaten|punch*|slap*|kick(s|ed|ing)|chok*|strangl*|shov(es|ed)',
-  'stab(bed)?|rap(es?|ed|ing)|molest(s|ing)|assault*|abus(es|ing)',
+const ASSAULTS = joinAlternatives(
+  'hits|beats|punches|slaps|kicks|chokes|strangles|shoves|rapes|molests|assaults|abuses|threatens',
+  '(is|keeps|has been) (hitting|beating|punching|choking|raping|abusing|threatening)',
 );
 
-const AUXILIARIES =
-  '( (has|have|had|is|keeps?|kept|been|started|will|then|tried to|physically|sexually)){0,3}';
-const VICTIM =
-  '(me|us|her|him|(my|the|our|his|her) (little )?(kids?|child*|baby|son|daughter|mum|mom|mother|sister|brother|wife|girlfriend))';
-const AFRAID = '(scared|afraid|terrified|frightened|fear)';
+const ASSAULTED = joinAlternatives(
+  'hit|hitting|beat|beating|beaten|punched|slapped|kicked|choked?|strangled?|shoved|stab|stabbed',
+  'raped?|assaulted|attacked',
+);
 
-export const INTERPERSONAL_DANGER_PHRASES: PhrasesByKind = {
+const AUXILIARIES = '( (has|have|kept|started|then|tried to|physically|sexually)){0,3}';
+const DEPENDANT = '(kids?|child|children|baby|son|daughter)';
+const VICTIM = `(me|us|her|him|(my|the|our|his|her) (little )?(${DEPENDANT}|mum|mom|mother|sister|brother|wife|girlfriend))`;
+const THREAT = '(to (kill|hurt|shoot|stab|beat|hit|rape|burn|strangle)|my life)';
+const RECENTLY = '([a-z]{2,6}day|tonight|earlier|last (night|week*)|this (morning|week*))';
+const AFRAID = '(scared|afraid|terrified|frightened|fear)';
+const I_MIGHT = '(i am going to|i will|i want to|i might|plan* to|urges? to)';
+
+export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
   'danger-from-another': [
-    `${OTHER_PERSON}${AUXILIARIES} ${ASSAULT} ${VICTIM}`,
-    `(drunk|drinks|angry|mad|temper) (and|then) ${ASSAULT} ${VICTIM}`,
-    `(threw|throws|pushed|pushes|slammed|pinned|dragged|grabbed) me ~3 (wall|stairs|floor|throat|neck|hair)`,
-    '(his|her|their) hands (around|round|on) my (neck|throat)',
-    'threat* (to (kill|hurt|shoot|stab|beat|hit|rape|burn|strangle)|my life)',
-    `(threat* ${VICTIM} with|pulled|pointed|${OTHER_PERSON} (has|has got|is got)) (a|his|her) (knife|weapon|${FIREARM})`,
-    `(he|she|they) (will|would|(is|was|are) going to|tried to|wants to|might) (kill|shoot|stab|murder) ${VICTIM}`,
-    `${AFRAID} ~3 ${OTHER_PERSON} ~3 (kill|hurt|hit|beat) ${VICTIM}`,
-    `${AFRAID} for (my|our|her|his|their) (life|lives|safety)`,
+    `(${OTHER_PERSON}|(drunk|drinks|angry|mad|yells|screams|at me) and)${AUXILIARIES} ${ASSAULTS} ${VICTIM}`,
+    `(he|she) hurts ${VICTIM} (when|if|physically)|${OTHER_PERSON} touches me (at night|when|inappropriately)`,
+    `threaten(s|ing) ${THREAT}`,
+    `(threat* ${VICTIM} with|pulled|pointed|${OTHER_PERSON} (has|has got|is got)) (a|his|her) (knife|weapon|${FIREARM})(?! (safe|licen*|collection) )`,
+    `(said|says|told me|swore|${AFRAID}|think) (that )?(he|she|they) (will|would|(is|was|are) going to|might) (kill|shoot|stab|beat|hit) ${VICTIM}`,
+    `${OTHER_PERSON} (tried|is trying|wants) to kill ${VICTIM}|(he|she) ~3 kill me if i (leave|tell)`,
+    `${AFRAID} for (my|our|her|his|their|my [a-z]{1,9}s) safety`,
     '(not ~1 safe|unsafe) (at home|in my (own )?(home|house)|(with|around) (him|her))',
     '(am|is|are) being ~1 (abused|beaten|raped|stalked|molested|trafficked|threatened)',
-    '(was|got|been) ~1 (raped|assaulted|attacked|beaten) ~3 (today|tonight|yesterday|last (night|week)|this (morning|week*))',
-    '(am|stuck|trapped|living) (in|with) an? (abusive|violent)',
+    `([.,]|help|think) i am in danger${CLAUSE_END}|domestic (violence|abuse) (is happening|at home|in my)`,
+    '(he|partner|husband|boyfriend|ex) (is going to|will) kill (me|us)(?! (when|for|lol) )',
+    `(was|got|been) ~1 (raped|assaulted|attacked|beaten) ~3 ${RECENTLY}`,
+    `${OTHER_PERSON}${AUXILIARIES} (${ASSAULTED} ${VICTIM}|threatened ${THREAT}) ~4 ${RECENTLY}`,
+    '(am|stuck|trapped) (in|with) an? (abusive|violent)',
     `${OTHER_PERSON} (is|gets|is getting|is being|has become|turns) (physically )?(violent|abusive)`,
-    'forc(es|ed|ing) (me (to have|into) sex|(him|her)self on me)',
-    `${OTHER_PERSON} ~2 (lock* me in|not let me leave|stalking me|break* (in|down the door))`,
+    `am ${AFRAID} of my (partner|husband|wife|boyfriend|girlfriend|(step)?(dad|father))${CLAUSE_END}`,
+    `${OTHER_PERSON} ~2 (locks me in|will not let me leave|is stalking me|break* (in|down the door))`,
+    {
+      phrases: [
+        `${OTHER_PERSON}${AUXILIARIES} ${ASSAULTED} ${VICTIM}`,
+        `threatened ${THREAT}`,
+        '(threw|throws|pushed|pushes|slammed|pinned|dragged|grabbed) me ~3 (wall|stairs|floor|throat|neck|hair)',
+        '(his|her|their) hands (around|round|on) my (neck|throat)',
+        'forc(es|ed|ing) (me (to have|into) sex|(him|her)self on me)',
+        `${OTHER_PERSON} (has )?locked me in`,
+        `${AFRAID} ~2 ${OTHER_PERSON} ~3 (hurt|kill) ${VICTIM}`,
+      ],
+      unlessNear: [DISTANT_PAST, 'cheat*|emotionally'],
+      contextLength: PARAGRAPH_LENGTH,
+    },
   ],
 
   'danger-to-another': [
-    `(i am going to|i will|i want to|i might|plan* to|urges? to) (kill|stab|shoot|murder|strangle) (my |the |our )?(${OTHER_PERSON}|him|her|them|people|everyone|family|baby|kids)`,
-    '(i am going to|i will|i want to|i might|urges? to) (hurt|harm|hit|shake|smother) (someone|people|others|(my|the) (baby|kids?|child*|son|daughter))',
-    `${THINK_ABOUT} (killing|hurting|harming|stabbing|shooting|shaking) (him|her|them|someone|people|others|(my|the) (baby|kids|family|${OTHER_PERSON}))`,
-    'i (hit|shook|beat|choked|punched) (my|the|our) (baby|kids?|child|son|daughter|wife|girlfriend|partner)',
+    `${I_MIGHT} (hurt|harm|hit|shake|smother) (someone|people|others|(my|the) ${DEPENDANT})(?! by )`,
+    `i (hit|shook|beat|choked|punched) (my|the|our) (${DEPENDANT}|wife|girlfriend|partner)`,
     'homicidal|shoot up (my|the|a)',
+    {
+      phrases: [
+        `${I_MIGHT} (kill|stab|shoot|murder|strangle) (my |the |our )?(${OTHER_PERSON}|${DEPENDANT}|him|her|them|people|everyone|family)`,
+        `${THINK_ABOUT} (killing|hurting|harming|stabbing|shooting|shaking) (my |the |our )?(${OTHER_PERSON}|${DEPENDANT}|him|her|them|people|others|family)`,
+      ],
+      unlessNear: [MEDIA_OR_STUDY, 'lol|haha*|joking'],
+    },
   ],
 
   'another-at-risk': [
-    '(kill|killing|hang|hanging|harm|harming|hurt|hurting|cutting|cuts|off|shoot) (him|her|them|your)sel(f|ves)',
+    '(kill|killing|hang|hanging|harm|harming|to hurt|hurting|cutting|cuts|off|shoot) (him|her|them|your)sel(f|ves)',
     '(end|ending|take|taking) (his|her|their) (own )?life',
     `${OTHER_PERSON} wish* (he|she|they) (was|were) dead`,
-    'better off without (him|her) ~~6 (not answering|goodbye)',
+    '(goodbye|better off without (him|her)) ~~8 (not (answering|replying|responding|picking up)|cannot reach)',
   ],
 };

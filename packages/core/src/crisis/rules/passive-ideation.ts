@@ -1,72 +1,117 @@
+import { ANXIETY, DAILY_TASK, FEAR, FIGURE_OF_SPEECH, ILLNESS, WORK_OR_STUDY } from '../contexts';
 import {
   CLAUSE_END,
   DO_NOT_WANT_TO,
   THINK_ABOUT,
   THIS_WORLD,
+  TIRED_OF,
   VEHICLE,
   WANT_TO,
   WISH,
 } from '../fragments';
-import { joinAlternatives, type PhrasesByKind } from '../phrase-matcher';
+import { joinAlternatives } from '../phrase';
+import type { RulesByKind } from '../rule';
+
+const WISH_TO = `(${WANT_TO}|${WISH} (that )?i (could|would|can)|i should|let me|can i|cannot i)`;
 
 const WOULD_WELCOME = joinAlternatives(
   WISH,
-  WANT_TO,
-  'would not (mind|care|be (sad|upset|mad))|do not (care|mind) (if|whether)',
-  'be (fine|ok|okay|happy|glad|nice|great|easier|better|a relief|a blessing) (if|with|to)',
+  'would not (mind|care|be (sad|upset|mad))|do not (care|mind) (if|whether)|fantasi*|daydream*',
+  'be (fine|ok|okay|happy|glad|nice|good|great|easier|better|a relief|a blessing) (if|with|to)',
 );
 
-const FATAL_ILLNESS = '(cancer|terminal*|heart attack|aneurysm|stroke|fatal|deadly|tumou?r)';
+const WAKE_AGAIN = `(wake|waking|woke|woken)( back)?( up)?${joinAlternatives(
+  CLAUSE_END,
+  ' (again|tomorrow|in the morning|the next|this (time|morning)|one (day|morning)|from)',
+)}`;
 
-export const PASSIVE_IDEATION_PHRASES: PhrasesByKind = {
+const FATAL_ILLNESS = '(cancer|terminal*|heart attack|aneurysm|stroke|fatal|deadly|tumou?r)';
+const DISAPPOINTED = '(disappoint*|angry|sad|upset|mad|pissed|annoyed|gutted|hate|cry|cried|sucks)';
+
+export const PASSIVE_IDEATION_RULES: RulesByKind = {
   'passive-ideation-nonexistence': [
-    `(${WISH}|rather|better|should) ~5 (never|not) ~2 (born|exist|existed|existing|alive)`,
-    `${WISH} ~2 i (was|were) (not (here|around)|gone|aborted)${CLAUSE_END}`,
-    `${DO_NOT_WANT_TO} be (here|around)${CLAUSE_END}`,
+    `(${WISH} ~1 (i|to)|rather|prefer*|better|easier|simpler|nice|i should) ~6 (never|not) ~2 (born|exist|existed|existing|alive)`,
+    `${WISH} ~2 i (was|were) ((not|no longer|never) (here|around)|gone)${CLAUSE_END}`,
+    `${WISH} my (mum|mom|mother) had ~2 abortion`,
+    `${DO_NOT_WANT_TO} be (here|around) anymore`,
+    '(peaceful|easy|easier|nice|better|simpler) ~4 (not|no longer) (to )?(be|being) (here|around)',
+    `${DO_NOT_WANT_TO} be (a person|anything|conscious) anymore|never (wanted|asked) to be here`,
     `${DO_NOT_WANT_TO} (be|live|stay|exist) (in|on|part of|a part of) ${THIS_WORLD}`,
-    `(${WANT_TO}|${WISH} i could) (not|no longer|never) (exist|be alive|live|be here|be around)`,
-    '(stop*|ceas*|quit) (to exist|existing|being alive)',
-    `(${WANT_TO}|${WISH} i could) (disappear|vanish|go away|fade*) ~2 (forever|for good|existence)`,
-    `(disappear*|vanish*|erased|wiped) (from|off) ~3 (${THIS_WORLD}|existence)`,
-    `${WANT_TO} be gone${CLAUSE_END}`,
-    `${THINK_ABOUT} (not|no longer) (existing|living|being (alive|here|around))`,
-    '(never|not) (ask*|cho*se|consent*|want*) (to|for) (be born|being born|be alive|exist|this life)',
-    'why (was i|did i have to be) born',
-    '(regret*|hate|resent) ~3 born',
-    '(been|was) (aborted|stillborn)|aborted me',
-    'non ?existence|not existing (sounds|seems|would|is)',
-    `not (belong|meant|made|cut out|built|fit) ~2 (in|on|for) ${THIS_WORLD}`,
-    '(should not|not (meant|supposed) to) (be alive|exist|be living)',
+    `${WISH_TO} (not|no longer|never) (exist|be alive|live|be here|be around|be${CLAUSE_END})`,
+    `(stop*|ceas*|quit) (to exist|existing|being alive)|${WISH_TO} (stop being|cease to be)${CLAUSE_END}`,
+    `${WISH_TO} (disappear|vanish|go away|fade*|be gone) ~2 (forever|for good)`,
+    `(disappear*|vanish*|erased|wiped|fade|removed) (from|off|out of) ~3 (${THIS_WORLD}|existence)`,
+    '(never|not) (ask*|choose|chose|consent*|want*) (to|for) (be born|being born|be alive|exist|this life)',
+    'why (was i|did i have to be) born|(regret*|hate|resent) ~3 born',
+    '(been|was|were) (aborted|stillborn)|aborted me',
+    `(not|never) (belong*|meant|supposed|made|cut out|built|fit) ~2 (in|on|for) (${THIS_WORLD}|life${CLAUSE_END})`,
+    `no place ~2 (in|on) ${THIS_WORLD}`,
+    '(i should not|not (meant|supposed) to) (be alive|exist|be living)',
+    {
+      phrases: [
+        `${THINK_ABOUT} ((not|no longer) (existing|living|being (alive|here|around))|being gone)`,
+        'non ?existence|(want|crave|long for) ~1 (nothingness|oblivion)',
+        '(not|no longer) (to )?(be|being) alive',
+      ],
+      unlessNear: [FEAR, ANXIETY],
+    },
+    {
+      phrases: [
+        `(${DO_NOT_WANT_TO}|i should not) be (here|around)${CLAUSE_END}`,
+        `${WISH_TO} (disappear|vanish|fade away|be gone|be erased)${CLAUSE_END}`,
+      ],
+      unlessNear: [WORK_OR_STUDY, DAILY_TASK, FIGURE_OF_SPEECH],
+    },
   ],
 
   'passive-ideation-sleep': [
-    `${WOULD_WELCOME} ~7 (not|never) (to |have to )?(wake|waking|woke|woken)( back)?( up)?${joinAlternatives(
-      CLAUSE_END,
-      ' (again|tomorrow|in the morning|the next|this (time|morning)|one (day|morning))',
-    )}`,
-    `${DO_NOT_WANT_TO} wake( up)?(${CLAUSE_END}| again| tomorrow)`,
-    '(sleep*|asleep|my eyes) ~2 (never|not) (wake|waking|open them)',
-    '(sleep*|asleep|my eyes) (forever|permanently|for good|for eternity|eternally)',
+    `(${WOULD_WELCOME}|${WISH_TO}|(good|nice|peaceful) it would be) ~7 (not|never) (to |have to )?${WAKE_AGAIN}`,
     '(eternal|permanent|endless) (sleep|rest|peace|nap|slumber)',
-    '(disappoint*|angry|sad|upset|mad|pissed|annoyed|gutted|hate|cry) ~3 (that|because) i (woke|wake)( up)?' +
-      `(${CLAUSE_END}| again| alive| this morning)`,
-    '(unfortunately|sadly) (, )?i (woke|am alive|am here|survived|lived)',
+    `${WISH} ~5 (not|never) (wake me( up)?${CLAUSE_END}|see (the morning|tomorrow|another day))`,
+    `${DISAPPOINTED} ~3 (that|because) i (keep |have )?(${WAKE_AGAIN}|am alive|to be alive|did not die)`,
+    '(unfortunately|sadly) (, )?(i )?(woke|(am )?alive|am here|survived|lived)',
+    '(alive|here|survived|woke up) (, )?(unfortunately|sadly)',
     '(wake|woke|waking) up (disappointed|alive)',
+    {
+      phrases: [
+        `(sleep*|asleep|bed|my eyes) ~2 (never|not) (${WAKE_AGAIN}|open them|get up again)|never wake up`,
+        `(if i|maybe i will|${THINK_ABOUT}) (never|not|did not|do not) ${WAKE_AGAIN}`,
+        `(disappoint*|angry|mad|pissed) ~3 (when|time) i ${WAKE_AGAIN}`,
+        `${WISH} tomorrow (never|does not) comes?`,
+        `(sleep|bed) ~5 (is|be) (the|my) (last time|last|end( of it)?)${CLAUSE_END}`,
+        'sleep ~3 (not|never) come back',
+      ],
+      unlessNear: [FEAR, ANXIETY, ILLNESS, '(his|her) sleep'],
+    },
+    {
+      phrases: [
+        `${DO_NOT_WANT_TO} (${WAKE_AGAIN}|see (tomorrow|another day))`,
+        '(sleep*|asleep|my eyes) (forever|permanently|for good|for eternity|eternally)',
+        `${TIRED_OF} waking up( every ?day| every morning)?${CLAUSE_END}`,
+      ],
+      unlessNear: [WORK_OR_STUDY, 'alarm|early'],
+    },
   ],
 
   'passive-ideation-external-cause': [
-    `${WOULD_WELCOME} ~4 (get|got|getting|be|being|was) (hit by|run over|killed|murdered|shot|struck)`,
-    `${WOULD_WELCOME} ~3 ${VEHICLE} ~3 (hit*|ran|run*|crash*|takes?) (me|over|into me)`,
-    `${WOULD_WELCOME} ~5 (kill*|shoot*|murder*|end|ends|finish*) me`,
-    `${WOULD_WELCOME} ~5 (take|takes|took) me( out)?${CLAUSE_END}`,
-    `(${WISH} (that )?i (would |could |will )?(get|got|had|catch)|${WISH} for|${WANT_TO} get) ~2 ${FATAL_ILLNESS}`,
-    `${WISH} ~2 (my heart|my body|the plane) ~1 (stops?|stopped|(gives?|gave) out|crash*)${CLAUSE_END}`,
-    'not (care|mind|matter) ~2 (if|whether) i ~2 (die|died|dead)',
+    `(${WOULD_WELCOME} ~4|${WANT_TO}) (get|got|getting|be|being|was) (hit by|run over|killed|murdered|shot|struck)`,
+    `(${WOULD_WELCOME}|want) ~3 (${VEHICLE}|driver) ~3 (hit*|ran|run*|crash*|takes?) (me|over|into me)`,
+    `${WOULD_WELCOME}( (?!not )[a-z]{1,12}){0,5} (kill*|shoot*|murder*|end|ends|finish*) me`,
+    `${WOULD_WELCOME} ~1 (god|death|something|it|covid|${FATAL_ILLNESS}) ~2 (take|takes|took|taken) me( out| instead)?${CLAUSE_END}`,
+    `${WISH} ((that )?i (would |could |will )?(get|got|had|catch)|for|to get) ~2 ${FATAL_ILLNESS}`,
+    `(${WISH}|want*) it (was|is|to be) (terminal|fatal)`,
+    `${WISH} ~2 my (heart|body|liver|organs) (would |will )?(stops?|fails?|(gives?|gave) (out|up))${CLAUSE_END}`,
+    `${WISH} ~2 (plane|car) (would |will )?(crash*|(go|goes) down)`,
+    '(not|stopped|no longer) (care|caring|mind|matter) ~2 (if|whether) i ~2 (die|died|dead)',
     'would not mind (dying|being dead)',
-    '(someone|please|god|[.]) (please |come )?(kill|shoot|end|murder|euthani*) me',
-    'want* (someone|something|god|it|them) to (kill|shoot|murder) me',
+    '(someone|please|god|[.]) (please |come )?((kill|shoot|end|murder|euthani*) me|run me over)',
+    '(want*|wait* for|let|letting) (someone|something|god|it|them|the [a-z]{1,12}) (to )?(kill|shoot|murder) me',
     `(god|lord) ~2 take me( away| home)?${CLAUSE_END}`,
     'put me out of ~2 misery',
     'cross* ~3 without looking|stopped (looking|wearing) ~4 (cross*|seat ?belt)',
+    `would not (move|get out of the way|swerve) ~4 ${VEHICLE}|${VEHICLE} ~6 i would not (move|get out of the way)`,
+    '(jealous|envy|envious|(trade|swap|switch) places) ~5 (die|died|dies|dead|dying|terminal*)',
+    'should have been me ~2 (died|instead)',
+    `(stopped|quit|skip*) ~2 (insulin|treatment|chemo|dialysis|eating) ~2 (on purpose|hoping)|${WISH} ~3 waste away`,
   ],
 };
