@@ -2,13 +2,7 @@ import { distortions, type AnalysisEntry, type Exercise } from '@cbt/core';
 
 import type { CompletionRequest } from '../model-client';
 import { buildAnalysisOutputSchema } from './output-schemas';
-import {
-  BOUNDARIES_SECTION,
-  CRISIS_SECTION,
-  formatCatalogueSection,
-  IDENTITY_SECTION,
-  VOICE_SECTION,
-} from './shared-sections';
+import { buildSystemPrompt } from './system-prompt';
 import { createEntryTurn } from './turns';
 
 const OUTPUT_SECTION = `# Your task
@@ -27,21 +21,12 @@ function formatDistortionsSection(): string {
   return `# Thinking patterns\n${lines.join('\n')}`;
 }
 
-/** The system prompt depends only on `exercises`, so that the engine can cache it. */
 export function buildAnalysisRequest(
   entry: AnalysisEntry,
   exercises: readonly Exercise[],
 ): CompletionRequest {
   return {
-    systemPrompt: [
-      IDENTITY_SECTION,
-      CRISIS_SECTION,
-      BOUNDARIES_SECTION,
-      VOICE_SECTION,
-      OUTPUT_SECTION,
-      formatDistortionsSection(),
-      formatCatalogueSection(exercises),
-    ].join('\n\n'),
+    systemPrompt: buildSystemPrompt([OUTPUT_SECTION, formatDistortionsSection()], exercises),
     turns: [createEntryTurn(entry)],
     outputName: 'analysis',
     outputSchema: buildAnalysisOutputSchema(exercises),

@@ -2,13 +2,7 @@ import type { ChatTurn, Exercise } from '@cbt/core';
 
 import type { CompletionRequest } from '../model-client';
 import { buildChatOutputSchema } from './output-schemas';
-import {
-  BOUNDARIES_SECTION,
-  CRISIS_SECTION,
-  formatCatalogueSection,
-  IDENTITY_SECTION,
-  VOICE_SECTION,
-} from './shared-sections';
+import { buildSystemPrompt } from './system-prompt';
 import { normaliseTurns } from './turns';
 
 const METHOD_SECTION = `# How to talk
@@ -33,21 +27,12 @@ When they ask for a practice or a plan without saying what for, offer a gentle g
 
 Example: {"crisis":false,"reply":"A whole day without an answer, and your mind has filled the silence. What are you afraid it means?","cards":[],"miniPlan":null}`;
 
-/** The system prompt depends only on `exercises`, so that the engine can cache it. */
 export function buildChatRequest(
   messages: readonly ChatTurn[],
   exercises: readonly Exercise[],
 ): CompletionRequest {
   return {
-    systemPrompt: [
-      IDENTITY_SECTION,
-      CRISIS_SECTION,
-      BOUNDARIES_SECTION,
-      VOICE_SECTION,
-      METHOD_SECTION,
-      OUTPUT_SECTION,
-      formatCatalogueSection(exercises),
-    ].join('\n\n'),
+    systemPrompt: buildSystemPrompt([METHOD_SECTION, OUTPUT_SECTION], exercises),
     turns: normaliseTurns(messages),
     outputName: 'chat_reply',
     outputSchema: buildChatOutputSchema(exercises),
