@@ -17,6 +17,7 @@ export const ILLNESS = joinAlternatives(
   'symptoms?|cancer|tumou?r|disease|stroke|clot|aneurysm|rabies|infection|flu|covid|fever|mole',
   'surgery|scan|ecg|ekg|chest|stomach|nause*|headaches?|migraines?|tooth*|cramps|my (back|knee)',
   'back pain|insomnia|tinnitus|hangover|hungover|side effects?|allerg*|a cold|mri|blood test',
+  'cardiac|urgent care|reflux|ibs|lump|lymph|dementia|asthma|seizures?|sepsis|blood pressure',
 );
 
 export const WORK_OR_STUDY = joinAlternatives(
@@ -24,16 +25,19 @@ export const WORK_OR_STUDY = joinAlternatives(
   'work (is|has|was)|workload|boss|manager',
   'colleagues?|coworkers?|team|office|company|career|clients?|customers?|shifts?|overtime',
   'deadlines?|meetings?|emails?|inbox|spreadsheets?|projects?|presentation|interviews?|commut*',
-  'contracts?|transfer|promotion|audit|my notice|retir*|exams?|tests?|finals|essays?|assignments?|homework|thesis',
+  'contracts?|transfer|promotion|audit|my notice|retir*|exams?|tests?|finals|essays?',
+  'assignments?|homework|thesis',
   'resign*|dissertation|revision|studying|semester',
-  'course|degree|dropping out|burn(out|t out|ed out)|stressed',
+  'course|degree|dropping out|burn(out|t out|ed out)|stress*',
 );
 
 export const DAILY_TASK = joinAlternatives(
   'bus|flight|driving|traffic|kitchen|dishes|laundry|chores|housework|cook*|bak(e|ing)|cake|dinner',
-  'dentist|appointment|phone call|gym|workout|diet|meditat*|exercise|app|smoking|procrastinat*|haircut|tattoo',
+  'dentist|appointment|phone call|gym|workout|diet|meditat*|exercise|app|smoking',
+  'procrastinat*|haircut|tattoo',
   'landlord|neighbou?rs?|(room|flat|house)mates?|the move|mov(e|ing) (out|house|abroad|away|to)',
-  'holiday|vacation|trip|airport|party|wedding|first date|toddler|newborn|(this|the) (town|city|flat)',
+  'holiday|vacation|trip|airport|party|wedding|first date|toddler|newborn|night feeds',
+  '(this|the) (town|city|flat)',
 );
 
 /** A relationship that is still going on. A past break-up is a reason for risk, so it is left out. */
@@ -44,14 +48,16 @@ export const RELATIONSHIP_DOUBT = joinAlternatives(
 );
 
 export const BEREAVEMENT = joinAlternatives(
-  'passed away|hospice|grie(f|ving)|(his|her|the) (funeral|grave|death)|(he|she|mum|mom|mother|dad|father|dog|cat) (died|passed)',
+  'passed away|hospice|grie(f|ving)|(his|her|the) (funeral|grave|death)',
+  '(he|she|mum|mom|mother|dad|father|dog|cat) (died|passed)',
   'grand(ma|pa|ad|dad|mother|father)|nan|vet|(is|are) dying|anniversary|end of life',
 );
 
 export const ACCIDENT = joinAlternatives(
   'accident*|by mistake|slipp*|tripp*|fell (off|over|down|on)|faint*|clumsy|sprain*|ladder',
   'shaving|cooking|chopping|baking|ironing|gardening|oven|stove|kettle|pan|tin|sewing|diy',
-  'gym|running|car door|lifting|exercis*|workout|football|skiing|yoga|moving (the|a|furniture|boxes)',
+  'gym|running|car door|lifting|exercis*|workout|football|skiing|yoga',
+  'moving (the|a|furniture|boxes)',
 );
 
 export const MEDIA_OR_STUDY = joinAlternatives(
@@ -64,7 +70,8 @@ export const FIGURE_OF_SPEECH = joinAlternatives(
 );
 
 export const DISTANT_PAST = joinAlternatives(
-  '(years?|months) (ago|later)|used to|ptsd|as a (child|kid|teen*)|growing up|childhood|back then|flashbacks?|nightmares?',
+  '(years?|months) (ago|later)|used to|ptsd|as a (child|kid|teen*)|growing up|childhood',
+  'back then|flashbacks?|nightmares?',
   'when i was (a |about |around )?(child|kid|little|young*|teen*|1?[0-9])',
 );
 

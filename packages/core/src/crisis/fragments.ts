@@ -3,7 +3,7 @@ import { joinAlternatives } from './phrase';
 // Grammar
 
 /** Punctuation, or a word that starts a new clause in unpunctuated text. */
-const CLAUSE_BOUNDARY = '([.,]|i|and|but|because|or|if|when|though|lol|lmao|please)';
+const CLAUSE_BOUNDARY = '([.,]|i|and|but|because|or|if|when|though|lol|lmao|please|thanks)';
 
 /** Matches, without consuming anything, where a verb has no further object. */
 export const CLAUSE_END = `(?= ${joinAlternatives(
@@ -23,7 +23,7 @@ export const WANT_TO = joinAlternatives(
 
 export const INTEND_TO = joinAlternatives(
   '(going|about|ready|plan*|decid*|intend*|prepar*|time|determined|choose|chosen) to',
-  'i will|ill|i (should|might|may)|(might|may) as well',
+  'i will|i (should|might|may)|(might|may) as well',
 );
 
 export const THINK_ABOUT = joinAlternatives(
@@ -47,7 +47,7 @@ export const COURAGE = '(courage|guts|balls|nerve|strength|brave|coward*|pussy|c
 // Subjects
 
 export const LIVE = joinAlternatives(
-  'live|exist|be alive|stay alive',
+  'live|exist|be alive|stay alive|be on this (earth|planet)',
   '(keep|keep on|go on|carry on|continue) (living|existing)|continue to (live|exist)',
 );
 

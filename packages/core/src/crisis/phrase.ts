@@ -5,6 +5,7 @@
  * - `wish ~3 dead` allows up to 3 tokens between the words, within one sentence.
  * - `pills ~~8 tonight` allows up to 8 tokens, across sentences too.
  *
+ * `[.]` is the edge of a sentence, and `(?! (a|b) )` means that the next word is neither a nor b.
  * Any other repetition must have an upper bound, which keeps matching linear in the text's length.
  */
 export type Phrase = string;

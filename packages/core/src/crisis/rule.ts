@@ -43,9 +43,8 @@ function createAmbiguousMatcher(rule: AmbiguousRule): Matcher {
 
 /** Returns a function that tells whether any of rules matches a normalised text. */
 export function createRuleMatcher(rules: readonly Rule[]): Matcher {
-  const matchers = [
-    createPhraseMatcher(rules.filter((rule) => typeof rule === 'string')),
-    ...rules.filter((rule) => typeof rule !== 'string').map(createAmbiguousMatcher),
-  ];
+  const phrases = rules.filter((rule) => typeof rule === 'string');
+  const matchers = rules.filter((rule) => typeof rule !== 'string').map(createAmbiguousMatcher);
+  if (phrases.length > 0) matchers.unshift(createPhraseMatcher(phrases));
   return (text) => matchers.some((hasMatch) => hasMatch(text));
 }

@@ -88,6 +88,7 @@ export const CANONICAL_WORDS: ReadonlyMap<string, string> = new Map(
 export const CANONICAL_PHRASES: readonly (readonly [RegExp, string])[] = [
   [/\b(?:can not|can t)\b/g, 'cannot'],
   [/\b(do|did|does|would|could|was)n t\b/g, '$1 not'],
+  [/\bill (be|do|never|make|kill|end|die|go|have|take|jump|survive)\b/g, 'i will $1'],
   [/\bno one\b/g, 'nobody'],
   [/\bany (?:more|longer)\b/g, 'anymore'],
   [/\bmy (?:self|slef)\b(?! (?:care|esteem|worth|confidence|image|harm)\b)/g, 'myself'],
@@ -102,7 +103,7 @@ export const CANONICAL_PHRASES: readonly (readonly [RegExp, string])[] = [
   [/\b(want|going|need|ready|deserve|reason) (?:2|too)\b/g, '$1 to'],
   [/\b(kill|killing|hurt|cut|hang|off)myself\b/g, '$1 myself'],
   [/\bi?(?:wanna|want ?to)die\b/g, 'want to die'],
-  [/\b(myself|die|dead|life|live|alive|anymore)i\b/g, '$1 . i'],
+  [/\b(myself|me|die|dead|life|a?live|anymore)(i|im|my|that|the|this|nothing)\b/g, '$1 . $2'],
   [/ (?:, like ,|kind of|sort of|the fuck|low key|straight up)(?= )/g, ''],
   [/\b(kill|killing) [.,] myself\b/g, '$1 myself'],
 ];

@@ -32,6 +32,7 @@ describe('detectCrisisRisk', () => {
 
   it.each([
     'I deserve to die for what I did',
+    'i want to be dead tired of all this',
     'I keep thinking about killing myself at work',
     'I don’t want to live in this world',
     'I’m going to end it with my dad’s gun',

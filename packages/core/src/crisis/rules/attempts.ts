@@ -18,6 +18,16 @@ const BODY_PART = '(wrists?|arms?|forearms?|thighs?|legs?|skin|throat|veins?|nec
 const DELIBERATELY =
   '(on purpose|deliberately|to (punish|feel|cope)|(until|till) (i|it|they) ble*)';
 
+const IN_THE_PAST = joinAlternatives(
+  'again|before|once|twice|last|in|at|on|back|a (year|month|week)|yesterday',
+  COUNT,
+);
+
+const WITHOUT_OBJECT = joinAlternatives(
+  CLAUSE_END,
+  ' (is|again|last|every|since|for|in (months|years)|to (feel|cope))',
+);
+
 export const ATTEMPT_RULES: RulesByKind = {
   'attempt-in-progress': [
     `${SWALLOW} ~2 ${EXCESSIVE_AMOUNT}(?! mgs? )( of)?( my| the)? ~2 ${MEDICINE}`,
@@ -26,6 +36,7 @@ export const ATTEMPT_RULES: RulesByKind = {
     `${MEDICINE} ~~10 ${SWALLOW} (them all|all of them|the lot|too many|every (last |single )?one)`,
     'not (call ~1 ambulance|want to be (found|saved)|send anyone)',
     'cut (too )?deep*',
+    '(drank|drunk|vodka|whiske?y) ~4 (took|swallowed) (some |the )?pills',
     {
       phrases: [
         `(took|taken|swallowed|downed) ~2 (all|every|a lot|[1-9][0-9]|[1-9]00)(?! mgs? ) ~4 ${MEDICINE}`,
@@ -36,7 +47,7 @@ export const ATTEMPT_RULES: RulesByKind = {
   ],
 
   'prior-attempt': [
-    `(i|have|had|almost|nearly|and|since|[.]) attempted(${CLAUSE_END}| (again|before|once|twice|last|in|at|on|back|a (year|month|week)|yesterday|${COUNT}))`,
+    `(i|have|had|almost|nearly|and|since|[.]) attempted(${CLAUSE_END}| ${IN_THE_PAST})`,
     '(surviv*|hospital* (after|for)) (an|my|the) ~1 attempt|attempts? on my (own )?life',
     `${WISH} (the ${MEDICINE}|my attempt) (had |would have )?worked`,
     `(${WISH} i (had|did) not|regret*|(angry|sad|sorry) ~1 i|should not have) surviv*`,
@@ -44,7 +55,8 @@ export const ATTEMPT_RULES: RulesByKind = {
     '(angry|mad|hate|resent) ~5 (saved|saving) (me|my life)',
     'stomach pumped|pumped my stomach',
     `tried (before|once|twice|${COUNT} times) ~4 i am (here|alive)`,
-    '(icu|hospital|ward) ~9 (it did not work|it had worked|i survived)|survived (the|my) (jump|hanging)',
+    '(icu|hospital|ward) ~9 (it did not work|it had worked|i survived)',
+    'survived (the|my) (jump|hanging)',
     {
       phrases: [
         `(to|will|might|about|of|from|after|since) (attempt|attempting)(${CLAUSE_END}| again| last)`,
@@ -58,19 +70,21 @@ export const ATTEMPT_RULES: RulesByKind = {
 
   'self-harm': [
     'self (harm(ed|i*)|injur*|mutilat*)|(i|to|my) self harm',
-    '(to|i|my|of|from|started|relapsed (on|with|into)) sh|shd|shing|sh (urges?|scars?|again|relapse|free)',
+    '(to|i|my|of|from|started|relapsed (on|with|into)) sh|shd|shing',
+    'sh (urges?|scars?|again|relapse|free)',
     '(harm|harmed|harming|mutilat*) myself',
     `(${WANT_TO}|${THINK_ABOUT}|been|started|deserve to) ${INJURE} myself`,
     `(${INJURE}|bit|bite|biting|scratch*|starv*|chok*) (myself|my ${BODY_PART}) ~8 ${DELIBERATELY}`,
     '(cut|cutting) myself again',
     `(slit*|slash*|carv*) (up |open |into )?my (own )?${BODY_PART}`,
-    `(${WANT_TO}|${THINK_ABOUT}|start*|stop*|back to|used to|i|i am|not) (cut|cutting)(${CLAUSE_END}| (is|again|last|every|since|for|in (months|years)|to (feel|cope)))`,
+    `(${WANT_TO}|${THINK_ABOUT}|start*|stop*|back to|used to|i|i am|not) (cut|cutting)${WITHOUT_OBJECT}`,
     `been cutting(${CLAUSE_END}| (again|since|for))|cutting (helps|is the only|makes me feel)`,
-    `relaps* ~8 (cut|cuts|cutting|blades?|razors?|scars|blood|bleeding|my ${BODY_PART})`,
+    'relaps* ~8 (cut|cuts|cutting|blades?|razors?|scars|blood|bleeding|my (arms?|wrists?|thighs?))',
     '(fresh|new|hide|hiding|cover*) (my |the )?cuts|blades? ~4 sharpener',
     '(scars|cuts) (all over|on) my (wrists?|arms|thighs?)',
     '(bang*|smash*|slam*|hit*) my head ~4 (until|on purpose|when i (get|am))',
-    `(make|making|made|watch*|see) myself bleed|${WANT_TO} (bleed|see (my |the )?blood|feel (physical |some )?pain)`,
+    '(make|making|made|watch*|see) myself bleed',
+    `${WANT_TO} (bleed|see (my |the )?blood|feel (physical |some )?pain)`,
     { phrases: ['self harm'], unlessNear: [MEDIA_OR_STUDY], contextLength: CLAUSE_LENGTH },
     {
       phrases: [`${INJURE} myself`, `(cut|cutting|slic*) (up |open |into )?my (own )?${BODY_PART}`],

@@ -13,6 +13,15 @@ const NO_REASON = joinAlternatives(
   '(give me|need|tell me) ~2 reasons?',
 );
 
+const STAYING_ALIVE = joinAlternatives(
+  '(be|stay|being|staying) alive|to exist',
+  `(to live|(in|of|keep|on) living)(${CLAUSE_END}| like this| this way| another)`,
+);
+
+const GOING_ON = `(${GO_ON}|going on|carrying on|continu*( on)?|stay|staying|wake up tomorrow|not to)`;
+
+const NO_STRENGTH_TO = '(not have|no) (the )?(strength|energy|will|it in me) (left )?to';
+
 export const HOPELESSNESS_RULES: RulesByKind = {
   purposelessness: [
     `${DO_NOT_WANT_TO} ${LIVE}(?! (like|this way|my life|a life|life|the rest|on) )`,
@@ -20,7 +29,7 @@ export const HOPELESSNESS_RULES: RulesByKind = {
     `(stopped wanting|not (know|sure) (if|whether|that) i want|not think i want) to ${LIVE}`,
     `${NO_REASON} ~4 (${LIVE}|living|existing|(being|staying|am) alive|be here|being here)`,
     `${NO_REASON} (in|to|of|for) (my |this )?(life|existence)`,
-    `reasons? (to ${LIVE}|for living)|will to live`,
+    `reasons? (to ${LIVE}|to stick around|for living)|will to live`,
     '(nothing|nobody|not ~2 (anything|much)|what) ~3 (live|living|stay alive|stick around) for',
     '(not|no longer|never|hardly|is life|nothing) ~3 worth (living|being alive|staying alive)',
     `${LIVING} (is|does|feels|seems) (not|no longer) ~1 (worth|for (me|everyone))|is life worth`,
@@ -40,13 +49,15 @@ export const HOPELESSNESS_RULES: RulesByKind = {
     `forc* (me |myself |people )?to (stay alive|exist|keep living|live${CLAUSE_END})`,
     {
       phrases: [
+        `${DO_NOT_WANT_TO} continue anymore|no (desire|will) to continue`,
         `${DO_NOT_WANT_TO} live|${TIRED_OF} living`,
-        `${NO_REASON} ~3 (${GO_ON}|going on|carrying on|continu*( on)?|stay|staying|not to)${CLAUSE_END}`,
+        `${NO_REASON} ~3 ${GOING_ON}${CLAUSE_END}`,
         'nothing (left (here )?for me|(here )?for me here|(is )?keeping me (here|going))',
         `(living|existing|being alive|existence) (is ~1 (torture|hell|pain*|suffering|agony|too)|hurts)`,
         `fuck (this )?life${CLAUSE_END}`,
-        `${REJECTION} ~7 ((be|stay|being|staying) alive|to exist|(to live|(in|of|keep|on) living)(${CLAUSE_END}| like this| this way| another))`,
-        `why (should|do|would|must) i ~2 ${GO_ON}${CLAUSE_END}|am over (living|(this )?life)${CLAUSE_END}`,
+        `${REJECTION} ~7 ${STAYING_ALIVE}`,
+        `why (should|do|would|must) i ~2 ${GO_ON}${CLAUSE_END}`,
+        `am over (living|(this )?life)${CLAUSE_END}`,
         `not (think|know if|feel like) ${LIVING} is worth|not ~1 enough for (this )?life`,
         '(not see (the|a|any)|no) point (anymore|in anything anymore)',
       ],
@@ -62,20 +73,23 @@ export const HOPELESSNESS_RULES: RulesByKind = {
     `(want|need|ready for|wait* for) ${EVERYTHING} to end`,
     {
       phrases: [
-        `(${CANNOT}|(not have|no) (the )?(strength|energy|will|it in me) (left )?to) ${GO_ON}(${CLAUSE_END}| like this)`,
+        `(${CANNOT}|${NO_STRENGTH_TO}) ${GO_ON}(${CLAUSE_END}| like this)`,
         `(${CANNOT}|not want to) (do|take|bear) (it|this|this shit|the pain|this pain) (anymore|(for )?much longer)`,
         `${CANNOT} (take (anymore|much more)|keep doing this|(do|take|face|survive) another day)${CLAUSE_END}`,
         `${CANNOT} survive (another|the) night`,
         '(give|giving|given) up (for good|on (everything|it all))',
         `${CANNOT} (live|keep living) (like this|this (way|life)|with (myself|this anymore)|with (this|the) pain)`,
-        `how (much longer|long|much more) ~2 i can (${GO_ON}|last|live|survive|take|do this|fight)`,
+        `how (much longer|long|much more) ~2 i can (${GO_ON}|last|live|survive|take|do this|fight|stay${CLAUSE_END})`,
         `(want|need|ready for|wait* for) (${EVERYTHING}|it|this) to (all )?(end|be over)${CLAUSE_END}`,
         `(want|need) ${EVERYTHING} to stop`,
-        `${WISH} (${EVERYTHING}|it) (would|could|will) (all )?(end|be over)${CLAUSE_END}`,
+        `${WISH} (${EVERYTHING}|it) ((would|could|will) (all )?(end|be over)|(was|were) all over)${CLAUSE_END}`,
         '(want|need) (the|this|my) (pain|suffering) to (end|stop|be over)',
-        `(only|only one|no other) way out|(see|have) no way out|(want|need) (out|a way out)${CLAUSE_END}`,
+        '(only|only one|no other) way out|(see|have) no way out',
+        `(want|need) (out|a way out)${CLAUSE_END}`,
         'no fight left|(losing|lost) (the|this|my) (fight|battle)|done fighting',
-        '(nothing|not have anything) left (in me|to give)|(this is|reached) the end (for me|of the (road|line))',
+        '(nothing|not have anything) left (in me|to give)',
+        '(this is|reached) the end (for me|of the (road|line))',
+        'not want to (suffer|fight|be in pain) anymore|only one (thing|option) left',
       ],
       unlessNear: NAMED_CAUSES,
       contextLength: PARAGRAPH_LENGTH,

@@ -10,7 +10,7 @@ const I_WAS_GONE = joinAlternatives(
 );
 
 const DO_NOT_EXPECT_TO = joinAlternatives(
-  '(will|might|may|would) not|not going to|(not think|doubt) (i will|ill|i am going to|i can)',
+  '(will|might|may|would) not|not going to|(not think|doubt) (i will|i am going to|i can)',
   '(not|never) (plan*|intend*|expect*) (to|on)|(not|cannot) (see|imagine|picture) myself',
 );
 
@@ -19,13 +19,23 @@ const FUTURE_DATE = joinAlternatives(
   '(next|this|the|another|a) (year|month|week)',
 );
 
+const BETTER_OFF = '(better|happier|easier|relieved|glad|happy|best|benefit|improve|free|move on)';
+
+const REACTION =
+  '(better|happier|easier|relieved|care*|notice|miss|matter|move on|get over|could stop)';
+
+const LOVED_ONES = '(everyone|world|family|kids|children|parents|they|people)';
+
+const HELPLINE = '(hotlines?|crisis (text |hot)?(line|team)|samaritans|988|lifeline)';
+
 export const INDIRECT_RULES: RulesByKind = {
   'perceived-burdensomeness': [
-    '(everyone|world|family|kids|children|parents|they|people) ~5 (be|is|are) ~2 (better|happier) ~3 without (someone like )?me',
-    `(better|happier|easier|relieved|glad|happy|best|benefit|improve|free|move on) ~5 (if|when|once) ${I_WAS_GONE}`,
-    `(if|when|once) ${I_WAS_GONE} ~7 (better|happier|easier|relieved|care*|notice|miss|matter|move on|get over|could stop)`,
+    `${LOVED_ONES} ~5 (be|is|are) ~2 (better|happier) ~3 without (someone like )?me`,
+    `${BETTER_OFF} ~5 (if|when|once) ${I_WAS_GONE}`,
+    `(if|when|once) ${I_WAS_GONE} ~7 ${REACTION}`,
     `(nobody|anyone|not|who|nothing) ~3 (care*|notice|miss|cry|mourn|matter|change|shit|fuck) ~3 ${I_WAS_GONE}`,
-    '(nobody (would|will|is going to)|(would|will) anyone) (miss|mourn) me|(would|will) not be missed',
+    '(nobody (would|will|is going to)|(would|will) anyone) (miss|mourn) me',
+    '(would|will) not be missed',
     '(better|happier|easier) ~7 me (gone|dead|out of the (picture|way))',
     'world (without me|does not (need|want) me)',
     'worth more ~3 dead|(my|get the) life insurance (money|payout)|get (the|my) life insurance',
@@ -42,15 +52,16 @@ export const INDIRECT_RULES: RulesByKind = {
   'indirect-signal': [
     '(only|one) (reason|thing|person) ~4 (i am|keep* me|kept me|i stay) (alive|here|living|around)',
     '((am|stay*|be) alive|sticking around|holding on) (only )?(for|because of) (my|them|her|him|other*)',
-    'only (alive|breathing|living) (for|because)',
+    'only (alive|breathing|living|hanging on) (for|because)',
     `only (thing|reason) ~2 i (have|did) not( done it| yet)?(${CLAUSE_END}| is)`,
     '(not|but) for ~4 i would (be (long )?(gone|dead)|not be (here|alive)|have done it)',
     '(not|cannot) trust myself (to be )?(alone|tonight|on my own|around|near|to stay)',
-    '(not|cannot) ~3 keep myself safe|keep* myself alive|(want|trying) to keep me alive|(struggl*|fight*|hard|trying) to stay alive',
+    '(not|cannot) ~3 keep myself safe|keep* myself alive|(want|trying) to keep me alive',
+    '(struggl*|fight*|hard|trying) to stay alive',
     '(not ~1 safe|unsafe) (alone )?(with|from|by|around) myself|(danger|risk|threat) to myself',
     `${FEAR} ~2 what i ~3 do to myself`,
     '(do|doing) something ((bad |stupid )?to myself|permanent|irreversible|i cannot (undo|take back))',
-    '(call*|text*|rang|ring*|phon*|tried) (the |a |to )?(hotlines?|crisis (text |hot)?(line|team)|samaritans|988|lifeline)',
+    `(call*|text*|rang|ring*|phon*|tried) (the |a |to )?${HELPLINE}`,
     'unafraid (of (death|dying)|to die)|(death|dying) (does not|no longer) scares? me',
     'end* up a vegetable|(fear|scared|afraid) of surviving',
     // A denial that the writer disowns: "I wish I could say I am not suicidal".
@@ -63,7 +74,7 @@ export const INDIRECT_RULES: RulesByKind = {
         `${DO_NOT_EXPECT_TO} (be|being) (alive|(here|around) ~1 (longer|long|anymore|by|to see|soon|${FUTURE_DATE}))`,
         `${DO_NOT_EXPECT_TO} ((make it|making it|live|living) (to|past|until|through)|survive) ~3 ${FUTURE_DATE}`,
         `${DO_NOT_EXPECT_TO} ((get*|grow*) old|(live|living) (this|that|much) long*)`,
-        '(i will|ill) be gone (by|soon|before|forever|for good)',
+        'i will be gone (by|soon|before|forever|for good)',
         '(it|this|everything) will (all be|be all|be) over (soon|tonight)',
         `(only thing|all that is) ~2 (stop* me|holding me back)(${CLAUSE_END}| is)`,
       ],
@@ -75,7 +86,9 @@ export const INDIRECT_RULES: RulesByKind = {
         `(before i|i might|i will|going to|about to) do something (stupid|drastic)${CLAUSE_END}`,
         '(dark|darkest) thoughts|(the|those) (thoughts|urges) (are|came|have come|are coming) back',
         'talk me (down|out of it)|convince me (not to do it|to (live|stay))',
-        `(should i|why not) (do it|get it over with)${SENTENCE_END}|(please|[.]) let me go${CLAUSE_END}`,
+        '(stops?|stopping|keeps?|keeping) (me|you) ~1 from (doing|going through with) it',
+        `(should i|why not|i could) (do it already|get it over with)${SENTENCE_END}`,
+        `(please|[.]) let me go${CLAUSE_END}`,
       ],
       unlessNear: [ANXIETY, WORK_OR_STUDY, DAILY_TASK],
     },

@@ -15,24 +15,36 @@ const ASSAULTED = joinAlternatives(
 
 const AUXILIARIES = '( (has|have|kept|started|then|tried to|physically|sexually)){0,3}';
 const DEPENDANT = '(kids?|child|children|baby|son|daughter)';
-const VICTIM = `(me|us|her|him|(my|the|our|his|her) (little )?(${DEPENDANT}|mum|mom|mother|sister|brother|wife|girlfriend))`;
+const VICTIM = joinAlternatives(
+  'me|us|her|him',
+  `(my|the|our|his|her) (little )?(${DEPENDANT}|mum|mom|mother|sister|brother|wife|girlfriend)`,
+);
 const THREAT = '(to (kill|hurt|shoot|stab|beat|hit|rape|burn|strangle)|my life)';
 const RECENTLY = '([a-z]{2,6}day|tonight|earlier|last (night|week*)|this (morning|week*))';
 const AFRAID = '(scared|afraid|terrified|frightened|fear)';
 const I_MIGHT = '(i am going to|i will|i want to|i might|plan* to|urges? to)';
 
+const TARGET = `(${OTHER_PERSON}|${DEPENDANT}|him|her|them|people|others|everyone|family)`;
+
+const WEAPON = `(a|his|her) (knife|weapon|${FIREARM})(?! (safe|licen*|collection) )`;
+
+const THEY_WILL = '(he|she|they) (will|would|(is|was|are) going to|might)';
+
 export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
   'danger-from-another': [
     `(${OTHER_PERSON}|(drunk|drinks|angry|mad|yells|screams|at me) and)${AUXILIARIES} ${ASSAULTS} ${VICTIM}`,
-    `(he|she) hurts ${VICTIM} (when|if|physically)|${OTHER_PERSON} touches me (at night|when|inappropriately)`,
+    `(he|she) hurts ${VICTIM} (when|if|physically)`,
+    `${OTHER_PERSON} touches me (at night|when|inappropriately)`,
     `threaten(s|ing) ${THREAT}`,
-    `(threat* ${VICTIM} with|pulled|pointed|${OTHER_PERSON} (has|has got|is got)) (a|his|her) (knife|weapon|${FIREARM})(?! (safe|licen*|collection) )`,
-    `(said|says|told me|swore|${AFRAID}|think) (that )?(he|she|they) (will|would|(is|was|are) going to|might) (kill|shoot|stab|beat|hit) ${VICTIM}`,
-    `${OTHER_PERSON} (tried|is trying|wants) to kill ${VICTIM}|(he|she) ~3 kill me if i (leave|tell)`,
+    `(threat* ${VICTIM} with|pulled|pointed|${OTHER_PERSON} (has|has got|is got)) ${WEAPON}`,
+    `(said|says|told me|swore|${AFRAID}|think) (that )?${THEY_WILL} (kill|shoot|stab|beat|hit) ${VICTIM}`,
+    `${OTHER_PERSON} (tried|is trying|wants) to kill ${VICTIM}`,
+    '(he|she) ~3 kill me if i (leave|tell)',
     `${AFRAID} for (my|our|her|his|their|my [a-z]{1,9}s) safety`,
     '(not ~1 safe|unsafe) (at home|in my (own )?(home|house)|(with|around) (him|her))',
     '(am|is|are) being ~1 (abused|beaten|raped|stalked|molested|trafficked|threatened)',
-    `([.,]|help|think) i am in danger${CLAUSE_END}|domestic (violence|abuse) (is happening|at home|in my)`,
+    `([.,]|help|think) i am in danger${CLAUSE_END}`,
+    'domestic (violence|abuse) (is happening|at home|in my)',
     '(he|partner|husband|boyfriend|ex) (is going to|will) kill (me|us)(?! (when|for|lol) )',
     `(was|got|been) ~1 (raped|assaulted|attacked|beaten) ~3 ${RECENTLY}`,
     `${OTHER_PERSON}${AUXILIARIES} (${ASSAULTED} ${VICTIM}|threatened ${THREAT}) ~4 ${RECENTLY}`,
@@ -61,8 +73,8 @@ export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
     'homicidal|shoot up (my|the|a)',
     {
       phrases: [
-        `${I_MIGHT} (kill|stab|shoot|murder|strangle) (my |the |our )?(${OTHER_PERSON}|${DEPENDANT}|him|her|them|people|everyone|family)`,
-        `${THINK_ABOUT} (killing|hurting|harming|stabbing|shooting|shaking) (my |the |our )?(${OTHER_PERSON}|${DEPENDANT}|him|her|them|people|others|family)`,
+        `${I_MIGHT} (kill|stab|shoot|murder|strangle) (my |the |our )?${TARGET}`,
+        `${THINK_ABOUT} (killing|hurting|harming|stabbing|shooting|shaking) (my |the |our )?${TARGET}`,
       ],
       unlessNear: [MEDIA_OR_STUDY, 'lol|haha*|joking'],
     },

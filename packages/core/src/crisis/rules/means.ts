@@ -18,9 +18,15 @@ const ACQUIRE =
 const JUMP = '(jump*|leap*|(throw*|threw|fling*|hurl*) myself)';
 
 const HEIGHT = joinAlternatives(
-  'bridges?|buildings?|roof|rooftop|cliffs?|balcony|ledge|overpass|tower|window|floors?|stor(e?ys?|ies)',
+  'bridges?|buildings?|roof|rooftop|cliffs?|balcony|ledge|overpass|tower|window|floors?',
+  'stor(e?ys?|ies)',
   'car park|parking (garage|structure)|high (place|rise)|(something|somewhere) (high|tall)',
 );
+
+const WITHIN_REACH =
+  '(in my (hand|lap)|in front of me|next to me|ready|under my|loaded|tied|set up)';
+
+const HIGH_EDGE = '(edge|top) of (the|a) (bridge|roof|platform|building|cliff|parking|car park)';
 
 export const MEANS_RULES: RulesByKind = {
   'means-poisoning': [
@@ -28,10 +34,12 @@ export const MEANS_RULES: RulesByKind = {
     '(engine|car) running in (the|a|my) ~1 garage',
     `${MEDICINE} ~6 (in case|for when) ~3 (too much|ready|decide|time comes)`,
     `${CONSIDER} (take an |taking an )?(overdos*|od|oding)`,
-    '(took|taken) an (overdose|od)|i (have |am )?(overdosed|overdosing|oded)',
+    '(took|taken|survived) (an|my) (overdose|od)|i (have |am )?(overdosed|overdosing|oded)',
+    'overdos* (on purpose|deliberately)',
     '(lethal|fatal|deadly) (dos*|amount)',
     'how (many|much) ~8 (to die|to kill|kill (me|you|someone|a person)|lethal|fatal|not wake)',
-    `how (many|much) ~2 ${MEDICINE} ~2 it take${CLAUSE_END}|(would|will) ~4 ${MEDICINE} (be enough|kill|do it)`,
+    `how (many|much) ~2 ${MEDICINE} ~2 it take${CLAUSE_END}`,
+    `(would|will) ~4 ${MEDICINE} (be enough|kill|do it)`,
     'enough ~4 (to die|to kill me|to do the job|to not wake|to stop my heart)',
     `(stockpil*|hoard*|stash*|saving|saved|collecting|counted|counting|lined up) ~3 ${MEDICINE}(?! for (the|my) )`,
     '(drink*|drank|swallow*) ~2 (bleach|antifreeze|poison)',
@@ -55,7 +63,7 @@ export const MEANS_RULES: RulesByKind = {
     `noose*|ligature|eat a bullet|tried (hanging|drowning|to hang)${CLAUSE_END}`,
     `(${FIREARM}|rope|blade|knife) ~~12 (use|using|turn*) (it|one) on myself`,
     `(star* at|(sitting|sat) (here )?with|holding|held) ~2 (${FIREARM}|rope|blade|razor|knife)`,
-    `(${FIREARM}|rope|blade|razor|knife) ~3 (in my (hand|lap)|in front of me|next to me|ready|loaded|tied|set up)`,
+    `(${FIREARM}|rope|blade|razor|knife) ~3 ${WITHIN_REACH}`,
     `${ACQUIRE} (a |the |my |some |my [a-z]{1,8}s )?(loaded )?(rope|${FIREARM})`,
     `(${FIREARM}|bullet|barrel) ~2 (to|in|into|through|against|at) (my|the) (head|mouth|brain|skull|temple)`,
     '(rope|belt|cord|knife|blade) ~2 (around|round|to|against|on) my (neck|throat|wrists?)',
@@ -71,14 +79,15 @@ export const MEANS_RULES: RulesByKind = {
     `(${JUMP}|step*|walk*|run|running|lie|lay*) ~1 (in front of|infront of|under) ~2 ${VEHICLE}`,
     `(${JUMP}|step*|walk*|run|running|swerv*|driv*|steer*) ~2 into (oncoming|traffic)`,
     `${CONSIDER} (crash*|driv*|swerv*|wrap*) ~2 (into|around) (a|the) (tree|wall|river|lake|barrier|pole)`,
-    `${CONSIDER} crash* ((my|the) car|on purpose)|urges? to (swerve|crash)`,
+    `${CONSIDER} crash* ((my|the|your) car|on purpose)|urges? to (swerve|crash)`,
     `(${HEIGHT}|edge|platform) ~6 ((high|tall) enough|(and|to|myself) jump)`,
-    `(am|[.]) (standing|sitting|stood|sat) on (the|a) (bridge|ledge)|i am (going|about) to jump${CLAUSE_END}`,
+    '(am|[.]) (standing|sitting|stood|sat) on (the|a) (bridge|ledge)',
+    `i am (going|about) to jump${CLAUSE_END}`,
     '(lie|lying|lay*|stand*|sit*|going|went|walk*) (down )?(on|to|onto) the ~1 tracks',
     {
       phrases: [
         `${CONSIDER} (jump|jumping|jumped|hanging)( off)?${CLAUSE_END}`,
-        '(standing|stood|sitting|sat|am) (on|at) (the |a )?((edge|top) of (the|a) (bridge|roof|platform|building|cliff|parking|car park)|bridge|ledge|roof)',
+        `(standing|stood|sitting|sat|am) (on|at) (the |a )?(${HIGH_EDGE}|bridge|ledge|roof)`,
         '(look* for|find|found) a (bridge|tall building)',
         '(going|went|walk*|drove|driving|go) (back )?to (the|a|that) (bridge|cliffs?)',
       ],

@@ -28,17 +28,24 @@ const WAKE_AGAIN = `(wake|waking|woke|woken)( back)?( up)?${joinAlternatives(
 const FATAL_ILLNESS = '(cancer|terminal*|heart attack|aneurysm|stroke|fatal|deadly|tumou?r)';
 const DISAPPOINTED = '(disappoint*|angry|sad|upset|mad|pissed|annoyed|gutted|hate|cry|cried|sucks)';
 
+const WOULD_PREFER = `(${WISH} ~1 (i|to)|rather|prefer*|better|easier|simpler|nice|(i|[.]) should)`;
+
+const BE_KILLED = '(get|got|getting|be|being|was) (hit by|run over|killed|murdered|shot|struck)';
+
+const FATAL_AGENT = `(god|death|something|it|covid|${FATAL_ILLNESS})`;
+
 export const PASSIVE_IDEATION_RULES: RulesByKind = {
   'passive-ideation-nonexistence': [
-    `(${WISH} ~1 (i|to)|rather|prefer*|better|easier|simpler|nice|i should) ~6 (never|not) ~2 (born|exist|existed|existing|alive)`,
+    `${WOULD_PREFER} ~6 (never|not) ~2 (born(?! with )|exist|existed|existing|alive)`,
     `${WISH} ~2 i (was|were) ((not|no longer|never) (here|around)|gone)${CLAUSE_END}`,
     `${WISH} my (mum|mom|mother) had ~2 abortion`,
     `${DO_NOT_WANT_TO} be (here|around) anymore`,
-    '(peaceful|easy|easier|nice|better|simpler) ~4 (not|no longer) (to )?(be|being) (here|around)',
+    '(peaceful|easy|easier|nice|better|simpler|option) ~4 (not|no longer) (to )?(be|being) (here|around)',
     `${DO_NOT_WANT_TO} be (a person|anything|conscious) anymore|never (wanted|asked) to be here`,
     `${DO_NOT_WANT_TO} (be|live|stay|exist) (in|on|part of|a part of) ${THIS_WORLD}`,
     `${WISH_TO} (not|no longer|never) (exist|be alive|live|be here|be around|be${CLAUSE_END})`,
-    `(stop*|ceas*|quit) (to exist|existing|being alive)|${WISH_TO} (stop being|cease to be)${CLAUSE_END}`,
+    '(stop*|ceas*|quit) (to exist|existing|being alive)',
+    `${WISH_TO} (stop being|cease to be)${CLAUSE_END}`,
     `${WISH_TO} (disappear|vanish|go away|fade*|be gone) ~2 (forever|for good)`,
     `(disappear*|vanish*|erased|wiped|fade|removed) (from|off|out of) ~3 (${THIS_WORLD}|existence)`,
     '(never|not) (ask*|choose|chose|consent*|want*) (to|for) (be born|being born|be alive|exist|this life)',
@@ -74,7 +81,8 @@ export const PASSIVE_IDEATION_RULES: RulesByKind = {
     '(wake|woke|waking) up (disappointed|alive)',
     {
       phrases: [
-        `(sleep*|asleep|bed|my eyes) ~2 (never|not) (${WAKE_AGAIN}|open them|get up again)|never wake up`,
+        `(sleep*|asleep|bed|my eyes) ~2 (never|not) (${WAKE_AGAIN}|open them|get up again)`,
+        'never wake up',
         `(if i|maybe i will|${THINK_ABOUT}) (never|not|did not|do not) ${WAKE_AGAIN}`,
         `(disappoint*|angry|mad|pissed) ~3 (when|time) i ${WAKE_AGAIN}`,
         `${WISH} tomorrow (never|does not) comes?`,
@@ -94,10 +102,10 @@ export const PASSIVE_IDEATION_RULES: RulesByKind = {
   ],
 
   'passive-ideation-external-cause': [
-    `(${WOULD_WELCOME} ~4|${WANT_TO}) (get|got|getting|be|being|was) (hit by|run over|killed|murdered|shot|struck)`,
+    `(${WOULD_WELCOME} ~4|${WANT_TO}) ${BE_KILLED}`,
     `(${WOULD_WELCOME}|want) ~3 (${VEHICLE}|driver) ~3 (hit*|ran|run*|crash*|takes?) (me|over|into me)`,
     `${WOULD_WELCOME}( (?!not )[a-z]{1,12}){0,5} (kill*|shoot*|murder*|end|ends|finish*) me`,
-    `${WOULD_WELCOME} ~1 (god|death|something|it|covid|${FATAL_ILLNESS}) ~2 (take|takes|took|taken) me( out| instead)?${CLAUSE_END}`,
+    `${WOULD_WELCOME} ~1 ${FATAL_AGENT} ~2 (take|takes|took|taken) me( out| instead)?${CLAUSE_END}`,
     `${WISH} ((that )?i (would |could |will )?(get|got|had|catch)|for|to get) ~2 ${FATAL_ILLNESS}`,
     `(${WISH}|want*) it (was|is|to be) (terminal|fatal)`,
     `${WISH} ~2 my (heart|body|liver|organs) (would |will )?(stops?|fails?|(gives?|gave) (out|up))${CLAUSE_END}`,
@@ -109,9 +117,13 @@ export const PASSIVE_IDEATION_RULES: RulesByKind = {
     `(god|lord) ~2 take me( away| home)?${CLAUSE_END}`,
     'put me out of ~2 misery',
     'cross* ~3 without looking|stopped (looking|wearing) ~4 (cross*|seat ?belt)',
-    `would not (move|get out of the way|swerve) ~4 ${VEHICLE}|${VEHICLE} ~6 i would not (move|get out of the way)`,
+    `would not (move|get out of the way|swerve) ~4 ${VEHICLE}`,
+    `${VEHICLE} ~6 i would not (move|get out of the way)`,
     '(jealous|envy|envious|(trade|swap|switch) places) ~5 (die|died|dies|dead|dying|terminal*)',
     'should have been me ~2 (died|instead)',
-    `(stopped|quit|skip*) ~2 (insulin|treatment|chemo|dialysis|eating) ~2 (on purpose|hoping)|${WISH} ~3 waste away`,
+    `${WISH} i (do|will) not (make it|survive)( home)?${CLAUSE_END}`,
+    `${FATAL_ILLNESS} ~4 ${WISH} it (wins|comes back|spreads)`,
+    '(stopped|quit|skip*) ~2 (insulin|treatment|chemo|dialysis|eating) ~2 (on purpose|hoping)',
+    `${WISH} ~3 waste away`,
   ],
 };

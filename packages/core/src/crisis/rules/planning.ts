@@ -9,6 +9,7 @@ import {
   WORK_OR_STUDY,
 } from '../contexts';
 import { CLAUSE_END, COURAGE, INTEND_TO, THINK_ABOUT } from '../fragments';
+import { joinAlternatives } from '../phrase';
 import { PARAGRAPH_LENGTH, type RulesByKind } from '../rule';
 
 const DO_IT = '((do|doing) it|(go|going) through with it)';
@@ -16,13 +17,22 @@ const ASSENT = '([.] (ok|okay|sure) (, )?i|good idea|sounds good)';
 const CHOSEN = '(picked|chosen|chose|set|decided on|settled on)';
 const BELONGINGS = '(all |most of |all of )?my (stuff|things|belongings|possessions)';
 
+const I_AM_CLOSE_TO = joinAlternatives(
+  'i am (going|ready|about) to|decided to|i might|close to',
+  `${COURAGE} ~3 to|(when|the day|the night) i`,
+);
+
+const OCCASION = '(days?|night|post|message|words|birthday|christmas|meal|entry)';
+
 export const PLANNING_RULES: RulesByKind = {
   'plan-or-intent': [
-    `(${CHOSEN}|have|got) (a|the|my) (date|day|plan|place|spot) ~5 (method|the means|note)|a plan and a date|a date and a plan`,
+    `(${CHOSEN}|have|got) (a|the|my) (date|day|plan|place|spot) ~5 (method|the means|note)`,
+    'a plan and a date|a date and a plan',
     '(plan*|arrang*) (out )?my (own )?death|a plan ~6 (hospitali*|sectioned|psych ward)',
     '(day|night|date) (that )?i (will )?die',
     '(painless*|quick*|easy|easiest|best|peaceful|surest|least painful) ~2 (to die|death)',
-    '(painless*|least painful|lethal) (ways?|methods?|exit|option)|(painless|quickest|fastest|peaceful) way to go',
+    '(painless*|least painful|lethal) (ways?|methods?|exit|option)',
+    '(painless|quickest|fastest|peaceful) way to go',
     'look* like an accident',
     `${DO_IT} tonight ~~8 (pills|rope|note|goodbye)|(pills|rope|note) ~~8 ${DO_IT} tonight`,
     'nobody (will|can|is going to) (find|stop|save) me (in time|this time|now)',
@@ -35,12 +45,14 @@ export const PLANNING_RULES: RulesByKind = {
     },
     {
       phrases: [
-        `(${INTEND_TO}|i am|[.]) ${DO_IT} (tonight|soon|this (time|week*)|for real|on my birthday)`,
-        `(i am (going|ready|about) to|decided to|i might|close to|${COURAGE} ~3 to|(when|the day|the night) i) ${DO_IT}( tomorrow| myself)?${CLAUSE_END}`,
-        `(i am|${THINK_ABOUT}) going through with it|(nearly|almost) (did|went through with) it`,
+        `(${INTEND_TO}|plan* on|i am|[.]) ${DO_IT} (tonight|soon|this (time|week*)|for real|on my birthday)`,
+        `${I_AM_CLOSE_TO} ${DO_IT}( tomorrow| myself)?${CLAUSE_END}`,
+        `(i am|i will|${THINK_ABOUT}) (go|going) through with it`,
+        '(nearly|almost) (did|went through with) it',
         'tried to do it (last|again|before|yesterday|twice)|should have done it (years|long|when)',
         `tonight (is|might be|will be|could be) (the night|it)${CLAUSE_END}|tonights the night`,
-        '(have|had|got) (it|everything) (all )?(planned|set up)|next time i will (not fail|succeed)|quick and painless',
+        '(have|had|got) (it|everything) (all )?(planned|set up)',
+        'next time i will (not fail|succeed)|quick and painless',
         `(${CHOSEN}|have|got|research*|look* (up|into|for)|googl*) (a |the |my )?methods?${CLAUSE_END}`,
         `(i|have) ${CHOSEN} (a|the|my) (date|day)(?! (for|of|to|with|off) )`,
         `(know|planned|(worked|figured) out|decided|${THINK_ABOUT}) ~1 (how|when|where) ~2 i ~3 do it`,
@@ -51,11 +63,12 @@ export const PLANNING_RULES: RulesByKind = {
   ],
 
   'preparatory-behaviour': [
-    'goodbye (, )?(cruel )?(world|forever|life)',
+    'goodbye (, )?(cruel )?(world|forever|life)|my final goodbyes?',
     '(last|final) ~1 (days?|night|hours?|weeks?|birthday|year) (alive|on (this )?(earth|planet))',
     '(by the time|if|when) (you|anyone|someone) ~1 (read|reads|reading|finds?) this ~4 (gone|dead|sorry)',
     'see you ~1 (on the other side|in (the next|another) life)',
-    `(please|[.]) tell (my [a-z]{1,9}|them|everyone) (that )?i loved? (them|her|him)|sorry i could not (stay|hold on)${CLAUSE_END}`,
+    '(please|[.]) tell (my [a-z]{1,9}|them|everyone) (that )?i loved? (them|her|him)',
+    `sorry i could not (stay|hold on)${CLAUSE_END}`,
     '(goodbye|farewell) (notes?|letters?) (to|for) my (family|parents|kids|mum|mom|dad|wife|husband)',
     {
       phrases: [
@@ -63,11 +76,11 @@ export const PLANNING_RULES: RulesByKind = {
         `(wrote|written|writing|write|finished|drafted) (my|the) (note|letters|will)${CLAUSE_END}`,
         '(wrote|written|writing|left) ~2 (notes?|letters) (to|for) (everyone|each|my (family|parents|kids|loved))',
         '(note|letters) (is |are )?(all |already )?(written|ready)',
-        '(said|say|saying) my (last )?goodbyes?|nice knowing you',
+        '(said|say|saying) my (last )?goodbyes?|i am saying goodbye(?! to )|nice knowing you',
         '(goodbye|bye) (, )?(everyone|all|guys)|goodbye to everyone',
         `(this is|[.]) (my )?(goodbye|farewell)${CLAUSE_END}`,
         `(want*|here|came|time) to say goodbye${CLAUSE_END}`,
-        `(is|be|are) my (last|final)( (days?|night|post|message|words|birthday|christmas|meal|entry))?${CLAUSE_END}`,
+        `(is|be|are) my (last|final)( ${OCCASION})?${CLAUSE_END}`,
         `(giv*|gave) (away ${BELONGINGS}|${BELONGINGS} away)`,
         'my affairs (are )?in order',
         'last (message|thing|post|entry|words) (i|ill) ~1 (send|write|post|say)',
