@@ -3,7 +3,7 @@ import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance, FastifyPluginCallback } from 'fastify';
 
 import { registerAiRoutes } from './ai/ai-routes';
-import { createAiService, type AiLimits } from './ai/ai-service';
+import { createAiService } from './ai/ai-service';
 import type { ModelClient } from './ai/model-client';
 import type { Clock } from './clock';
 import type { ServerSettings } from './config/server-config';
@@ -28,7 +28,6 @@ export interface ServerOptions extends ServerSettings {
   modelClient: ModelClient;
   purchaseVerifiers: PurchaseVerifiers;
   clock: Clock;
-  aiLimits?: Partial<AiLimits>;
   /** Registered first, so that their hooks also apply to refused requests. */
   plugins?: FastifyPluginCallback[];
 }

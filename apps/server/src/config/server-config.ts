@@ -2,6 +2,7 @@ import { type } from 'arktype';
 import ipaddr from 'ipaddr.js';
 import { isIP } from 'node:net';
 
+import { defaultAiLimits, type AiLimits } from '../ai/ai-service';
 import type { LogOptions } from '../logging';
 import { parseEnvironment } from './parse-environment';
 
@@ -13,6 +14,7 @@ export interface ServerSettings {
   addressAiRequestsPerHour: number;
   /** The number of AI requests that all free ids together can make, across instances. */
   freeRequestsPerHour: number;
+  aiLimits?: Partial<AiLimits>;
 }
 
 interface ServerConfig {
@@ -41,6 +43,8 @@ const serverVariablesSchema = type({
   ADDRESS_REQUESTS_PER_MINUTE: limitSchema.default('300'),
   ADDRESS_AI_REQUESTS_PER_HOUR: limitSchema.default('600'),
   FREE_REQUESTS_PER_HOUR: limitSchema.default('3000'),
+  MODEL_CONCURRENCY: limitSchema.default(String(defaultAiLimits.concurrency)),
+  MODEL_QUEUE_SIZE: limitSchema.default(String(defaultAiLimits.maxQueueSize)),
 });
 
 /** Reads the variables that the production and dev entries share. */
@@ -56,6 +60,10 @@ export function readServerConfig(environment: NodeJS.ProcessEnv): ServerConfig {
       addressRequestsPerMinute: variables.ADDRESS_REQUESTS_PER_MINUTE,
       addressAiRequestsPerHour: variables.ADDRESS_AI_REQUESTS_PER_HOUR,
       freeRequestsPerHour: variables.FREE_REQUESTS_PER_HOUR,
+      aiLimits: {
+        concurrency: variables.MODEL_CONCURRENCY,
+        maxQueueSize: variables.MODEL_QUEUE_SIZE,
+      },
     },
   };
 }
