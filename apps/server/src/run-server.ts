@@ -1,10 +1,11 @@
 import closeWithGrace from 'close-with-grace';
+import type { FastifyInstance } from 'fastify';
 
 import { buildServer, type ServerOptions } from './build-server';
 import { systemClock } from './clock';
 import { ConfigError } from './config/parse-environment';
 import { readServerConfig, type ServerSettings } from './config/server-config';
-import { createDatabase } from './database/database';
+import { createDatabase, type Database } from './database/database';
 import { migrateDatabase } from './database/migrate-database';
 import { storeIds } from './subscriptions/purchase-verifier';
 
@@ -12,6 +13,7 @@ import { storeIds } from './subscriptions/purchase-verifier';
 type EntryOptions = Omit<ServerOptions, 'database' | 'clock' | keyof ServerSettings>;
 
 const SHUTDOWN_TIMEOUT_MS = 60_000;
+const SHUTDOWN_SIGNALS: closeWithGrace.Signals[] = ['SIGINT', 'SIGTERM'];
 
 /** Serves until the process receives SIGINT or SIGTERM. A ConfigError ends it with status 1. */
 export async function runServer(createEntryOptions: () => EntryOptions): Promise<void> {
@@ -36,16 +38,27 @@ async function startServer(createEntryOptions: () => EntryOptions): Promise<void
     server.log.warn({ store }, 'the store has no credentials, so its purchases are refused');
   }
 
-  // close-with-grace's own logger is off because it would print an error's message unredacted.
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
-    if (err) server.log.fatal({ err }, 'uncaught error');
-    server.log.info({ signal }, 'shutting down');
-    await server.close();
-    await database.destroy();
-  });
+  closeOnSignalOrError(server, database);
   await server.listen({ host, port }).catch((error: unknown) => {
     throw new ConfigError(`cannot listen on HOST and PORT: ${describeError(error)}`);
   });
+}
+
+function closeOnSignalOrError(server: FastifyInstance, database: Database): void {
+  // close-with-grace's own logger is off because it would print an error's message unredacted.
+  const options = { delay: SHUTDOWN_TIMEOUT_MS, logger: false, skip: SHUTDOWN_SIGNALS } as const;
+  const shutdown = closeWithGrace(options, async ({ err }) => {
+    if (err) server.log.fatal({ err }, 'uncaught error');
+    server.log.info('shutting down');
+    await server.close();
+    await database.destroy();
+  });
+  // A signal sent to the process group arrives again through npm. close-with-grace would exit
+  // at the repeat, so it receives only the first.
+  const firstSignal = new Promise((resolve) => {
+    for (const signal of SHUTDOWN_SIGNALS) process.on(signal, resolve);
+  });
+  void firstSignal.then(() => shutdown.close());
 }
 
 // Node reports a failure to connect to each of a host's addresses with an empty message.

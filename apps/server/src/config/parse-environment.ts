@@ -1,4 +1,4 @@
-import { ArkErrors } from 'arktype';
+import { ArkErrors, type ArkError } from 'arktype';
 
 export class ConfigError extends Error {
   override readonly name = 'ConfigError';
@@ -12,6 +12,9 @@ export function parseEnvironment<Variables>(
   const setVariables = Object.entries(environment).filter(([, value]) => value);
   const result = schema(Object.fromEntries(setVariables));
   if (!(result instanceof ArkErrors)) return result;
-  const descriptions = [...result].map((error) => `${error.propString} must be ${error.expected}`);
-  throw new ConfigError(descriptions.join('\n'));
+  throw new ConfigError([...result].map(describeError).join('\n'));
+}
+
+function describeError({ propString, code, expected }: ArkError): string {
+  return `${propString} must be ${code === 'required' ? 'set' : expected}`;
 }

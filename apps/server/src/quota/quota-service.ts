@@ -49,6 +49,10 @@ export function createQuotaService(options: QuotaServiceOptions): QuotaService {
     logger.error({ err: error }, 'quota release failed');
   }
 
+  function releaseUsage(key: UsageCounterKey): Promise<void> {
+    return decrementUsageCounter(database, key).catch(logReleaseFailure);
+  }
+
   async function reserveSubscriberQuota(key: UsageCounterKey): Promise<QuotaReservation> {
     const limit = dailyFairUseLimits[key.kind];
     if (!(await incrementUsageCounter(database, key, limit))) {
@@ -56,25 +60,29 @@ export function createQuotaService(options: QuotaServiceOptions): QuotaService {
     }
     return {
       isSubscriber: true,
-      release: () => decrementUsageCounter(database, key).catch(logReleaseFailure),
+      release: () => releaseUsage(key),
     };
   }
 
   async function reserveFreeQuota(key: UsageCounterKey): Promise<QuotaReservation> {
     const limit = freeQuotaLimits[key.kind];
+    if (!(await incrementUsageCounter(database, key, limit))) {
+      throw new ApiError('quota_exceeded', `the free ${key.kind} limit of ${limit} is used`);
+    }
+    // No transaction: an instance that stalled in one would hold the row that all free ids share.
     const hourStart = startOfHour(clock.now());
-    await database.transaction().execute(async (transaction) => {
-      if (!(await incrementUsageCounter(transaction, key, limit))) {
-        throw new ApiError('quota_exceeded', `the free ${key.kind} limit of ${limit} is used`);
-      }
-      if (!(await incrementFreeTrafficCounter(transaction, hourStart, freeRequestsPerHour))) {
+    try {
+      if (!(await incrementFreeTrafficCounter(database, hourStart, freeRequestsPerHour))) {
         throw new ApiError('busy', 'the hourly budget for free requests is used');
       }
-    });
+    } catch (error) {
+      await releaseUsage(key);
+      throw error;
+    }
     return {
       isSubscriber: false,
       async release() {
-        await decrementUsageCounter(database, key).catch(logReleaseFailure);
+        await releaseUsage(key);
         await decrementFreeTrafficCounter(database, hourStart).catch(logReleaseFailure);
       },
     };
