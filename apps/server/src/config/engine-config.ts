@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import type { EngineConfig } from '../ai/http-model-client';
 import { parseEnvironment } from './parse-environment';
+import type { EngineConfig } from '../ai/http-model-client';
 
 const engineVariablesSchema = type({
   MODEL_BASE_URL: type(/^https?:\/\/\S+\/v1$/).describe('an http(s) URL that ends in /v1'),
