@@ -2,7 +2,12 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { configs as typescriptConfigs } from 'typescript-eslint';
 
-const TEST_FILES = ['**/test/**', '**/e2e/**', '**/engine-test/**', 'vitest.config.mts'];
+const TEST_FILES = [
+  '**/test/**',
+  '**/e2e/**',
+  '**/engine-test/**',
+  '**/{vitest,playwright}.config.*',
+];
 const MOBILE_SOURCE = './apps/mobile/src';
 
 // Each layer maps to the layers that it must not import.

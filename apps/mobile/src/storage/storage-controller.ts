@@ -1,0 +1,61 @@
+import PQueue from 'p-queue';
+
+import { openStorage } from './open-storage';
+import type { Storage } from './storage';
+import type { DatabaseFile } from '../services/database-file';
+import type { Clock } from '../services/device';
+import { createObservable, type Observable } from '../services/observable';
+
+export type StorageState =
+  { status: 'opening' | 'failed'; storage?: undefined } | { status: 'ready'; storage: Storage };
+
+export interface StorageController {
+  state: Observable<StorageState>;
+  /** Never rejects: a failure sets `state` to `failed`. */
+  open: () => Promise<void>;
+  close: () => Promise<void>;
+  /** Keeps the current database under another name and opens an empty one. */
+  archiveAndReopen: () => Promise<void>;
+  deleteAllAndReopen: () => Promise<void>;
+}
+
+export function createStorageController(
+  databaseFile: DatabaseFile,
+  clock: Clock,
+): StorageController {
+  const state = createObservable<StorageState>({ status: 'opening' });
+  const queue = new PQueue({ concurrency: 1 });
+
+  async function openDatabase(): Promise<void> {
+    if (state.getValue().storage) return;
+    try {
+      state.setValue({ status: 'ready', storage: await openStorage(databaseFile, clock.now()) });
+    } catch {
+      state.setValue({ status: 'failed' });
+    }
+  }
+
+  async function closeDatabase(): Promise<void> {
+    const { storage } = state.getValue();
+    if (!storage) return;
+    state.setValue({ status: 'opening' });
+    await storage.close();
+  }
+
+  async function replaceDatabase(removeFile: () => Promise<void>): Promise<void> {
+    try {
+      await closeDatabase();
+      await removeFile();
+    } finally {
+      await openDatabase();
+    }
+  }
+
+  return {
+    state,
+    open: () => queue.add(openDatabase),
+    close: () => queue.add(closeDatabase),
+    archiveAndReopen: () => queue.add(() => replaceDatabase(databaseFile.archive)),
+    deleteAllAndReopen: () => queue.add(() => replaceDatabase(databaseFile.deleteAll)),
+  };
+}

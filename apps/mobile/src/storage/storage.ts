@@ -1,0 +1,91 @@
+import type { BaseRecord } from '@cbt/core';
+import PQueue from 'p-queue';
+import { createStore, type Store } from 'tinybase/store';
+
+import {
+  parseRecord,
+  queryIds,
+  queryRows,
+  selectByIds,
+  type RecordRow,
+  type Selection,
+} from './record-sql';
+import { reportUnreadableRecord, setLoadedRecord } from './record-store';
+import type { Table } from './tables';
+import { runWriteTransaction, type Transaction } from './transaction';
+import type { SqlConnection } from '../services/database-file';
+
+export interface LoadedRecords {
+  /** The readable records, in the selection's order. */
+  ids: string[];
+  /** Also counts unreadable records, so that it can be compared with the selection's limit. */
+  rowCount: number;
+}
+
+/** Operations run one at a time in call order. Inside `write`, use only its transaction. */
+export interface Storage {
+  store: Store;
+  query: SqlConnection['query'];
+  /** Reads records without keeping them in memory. Unreadable ones are reported and omitted. */
+  readRecords: <Item extends BaseRecord>(
+    table: Table<Item>,
+    selection?: Selection,
+  ) => Promise<Item[]>;
+  /** Brings the selected records into the store. */
+  loadRecords: (table: Table, selection?: Selection) => Promise<LoadedRecords>;
+  write: <Result>(runWrites: (transaction: Transaction) => Promise<Result>) => Promise<Result>;
+  /** Finishes the queued operations first. */
+  close: () => Promise<void>;
+}
+
+export class StorageClosedError extends Error {
+  constructor() {
+    super('Storage is closed');
+  }
+}
+
+export function createStorage(connection: SqlConnection): Storage {
+  const store = createStore();
+  const queue = new PQueue({ concurrency: 1 });
+  let isClosed = false;
+
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return isClosed ? Promise.reject(new StorageClosedError()) : queue.add(operation);
+  }
+
+  async function readRecords<Item extends BaseRecord>(
+    table: Table<Item>,
+    selection: Selection,
+  ): Promise<Item[]> {
+    const records: Item[] = [];
+    for (const row of await queryRows<RecordRow>(connection, table, 'id, json', selection)) {
+      const record = parseRecord(table, row.json);
+      if (record) records.push(record);
+      else reportUnreadableRecord(store, table, row.id);
+    }
+    return records;
+  }
+
+  async function loadRecords(table: Table, selection: Selection): Promise<LoadedRecords> {
+    const ids = await queryIds(connection, table, selection);
+    // Every write updates the store, so a record that is already there is current.
+    const missingIds = ids.filter((id) => !store.hasRow(table.name, id));
+    if (missingIds.length > 0) {
+      const records = await readRecords(table, selectByIds(missingIds));
+      store.transaction(() => records.forEach((record) => setLoadedRecord(store, table, record)));
+    }
+    return { ids: ids.filter((id) => store.hasRow(table.name, id)), rowCount: ids.length };
+  }
+
+  return {
+    store,
+    query: (sql, parameters) => enqueueOperation(() => connection.query(sql, parameters)),
+    readRecords: (table, selection = {}) => enqueueOperation(() => readRecords(table, selection)),
+    loadRecords: (table, selection = {}) => enqueueOperation(() => loadRecords(table, selection)),
+    write: (runWrites) => enqueueOperation(() => runWriteTransaction(connection, store, runWrites)),
+    close: () => {
+      isClosed = true;
+      return queue.add(connection.close);
+    },
+  };
+}
