@@ -1,0 +1,40 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+
+import type { RequestFailure } from '../services/request-error';
+import { Notice } from '../ui/notice';
+import { Text } from '../ui/text';
+import { COMPACT_FONT_SCALE } from '../ui/tokens';
+
+export const requestFailureMessages: Record<RequestFailure, string> = {
+  unreachable: 'We couldn’t connect. Check your connection and try again.',
+  timeout: 'That took too long. Please try again.',
+  busy: 'Busy, try again shortly',
+  'quota-exceeded': 'You’ve used your free allowance for now.',
+  'fair-use-exceeded': 'You’ve reached the fair-use limit for now. Please try again later.',
+  'purchase-refused': 'The purchase didn’t go through.',
+  failed: 'Something went wrong on our side. Please try again.',
+};
+
+export function AiStandingLabel(): ReactElement {
+  return (
+    <Text
+      variant="footnote"
+      color="textSecondary"
+      align="center"
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      AI support, not a substitute for professional care.
+    </Text>
+  );
+}
+
+export function OfflineNotice(): ReactElement {
+  return (
+    <Notice
+      icon={WifiOff}
+      title="You’re offline"
+      message="Exercises, your journal and panic help still work."
+    />
+  );
+}

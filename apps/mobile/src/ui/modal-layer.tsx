@@ -1,0 +1,82 @@
+import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+
+import { FadeIn } from './fade-in';
+import { layoutStyles } from './layout';
+import { Text } from './text';
+import { useColors } from './theme';
+import { FADE_DURATION_MS } from './tokens';
+import { useBackButton } from './use-back-button';
+import { useServices } from '../services/services';
+
+interface ModalLayerProps {
+  /** The accessible name. */
+  label: string;
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+interface ModalTitleProps {
+  variant: 'title' | 'heading';
+  children: string;
+}
+
+/** What sheets and dialogs share: the scrim and the ways to dismiss them. */
+export function ModalLayer({ label, position, onClose, children }: ModalLayerProps): ReactElement {
+  const colors = useColors();
+  useBackButton(onClose);
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      onAccessibilityEscape={onClose}
+      style={layoutStyles.fill}
+    >
+      <FadeIn style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}>
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={layoutStyles.fill}
+        />
+      </FadeIn>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.content, { justifyContent: position }]}
+      >
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Takes the screen reader's focus once the layer has appeared. */
+export function ModalTitle({ variant, children }: ModalTitleProps): ReactElement {
+  const { accessibility } = useServices();
+  const titleRef = useRef<View>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (titleRef.current) accessibility.moveFocus(titleRef.current);
+    }, FADE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [accessibility]);
+  return (
+    <View ref={titleRef} accessible>
+      <Text variant={variant}>{children}</Text>
+    </View>
+  );
+}
+
+/** Dismisses the keyboard of the screen beneath, which would cover the layer. */
+export function useKeyboardDismissal(isOpen: boolean): void {
+  // A layout effect runs before the portal mounts the layer, so its own fields can take focus.
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+}
+
+const styles = StyleSheet.create({ content: { flex: 1, pointerEvents: 'box-none' } });

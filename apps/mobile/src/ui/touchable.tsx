@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { useHaptics } from './use-haptics';
+import type { HapticCue } from '../services/device';
+import { useReduceMotion } from '../services/use-device-state';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  haptic?: HapticCue;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: it gives each press a visible answer. */
+export function Touchable({
+  onPress,
+  haptic,
+  style,
+  disabled,
+  role = 'button',
+  ...props
+}: TouchableProps): ReactElement {
+  const playCue = useHaptics();
+  const reduceMotion = useReduceMotion();
+
+  function handlePress(): void {
+    if (haptic) playCue(haptic);
+    onPress();
+  }
+
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={handlePress}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        pressed && !reduceMotion && styles.scaled,
+        disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.72 },
+  scaled: { transform: [{ scale: 0.98 }] },
+  disabled: { opacity: 0.5 },
+});
