@@ -1,0 +1,42 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+// Dependencies that ship only ES modules, beyond those that jest-expo already transforms.
+const ES_MODULE_PACKAGES = [
+  'arktype',
+  'arkregex',
+  '@ark',
+  'tinybase',
+  'moti',
+  'lucide-react-native',
+  '@shopify/flash-list',
+  'p-queue',
+  'p-timeout',
+  'uuid',
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [packagePattern, ...otherPatterns] = expoPreset.transformIgnorePatterns;
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/integration/'],
+    // The storage queue starts each operation from a microtask.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file loads the whole app, which is slow with a cold transform cache.
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,1 @@
+export { PrivateLayout as default } from '../../features/shell/private-layout';

@@ -1,0 +1,73 @@
+import type { LucideIcon } from 'lucide-react-native';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Send from 'lucide-react-native/icons/send';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { IconBadge } from '../../ui/icon-badge';
+import { Column, Row } from '../../ui/layout';
+import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
+
+interface ConsentSheetProps {
+  isOpen: boolean;
+  onAgree: () => void;
+  onDecline: () => void;
+}
+
+const disclosures: { icon: LucideIcon; title: string; text: string }[] = [
+  {
+    icon: Send,
+    title: 'What is sent',
+    text: 'The messages or the entry you choose, today’s date and a random ID. We never ask for your name.',
+  },
+  {
+    icon: ShieldCheck,
+    title: 'What is kept',
+    text: 'None of your words. Our own server writes a reply and keeps only a count of requests.',
+  },
+  {
+    icon: HeartHandshake,
+    title: 'What it can’t do',
+    text: 'It’s an AI, so it can be wrong. It can’t diagnose you or help in an emergency.',
+  },
+];
+
+export function ConsentSheet({ isOpen, onAgree, onDecline }: ConsentSheetProps): ReactElement {
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="Before you use the AI guide"
+      badge={<IconBadge icon={Sparkles} tone="violet" size={52} />}
+      onClose={onDecline}
+      footer={
+        <>
+          <Button label="I’m 18 or over and I agree" onPress={onAgree} />
+          <Button label="Not now" variant="plain" onPress={onDecline} />
+        </>
+      }
+    >
+      <Card>
+        <Column gap="lg">
+          {disclosures.map(({ icon, title, text }) => (
+            <Row key={title} gap="md" align="flex-start">
+              <IconBadge icon={icon} size={36} />
+              <Column fill>
+                <Text variant="bodyStrong">{title}</Text>
+                <Text variant="caption" color="textSecondary">
+                  {text}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+      </Card>
+      <Text variant="caption" color="textSecondary" align="center">
+        You can withdraw this at any time in Settings.
+      </Text>
+    </Sheet>
+  );
+}

@@ -1,0 +1,7 @@
+import type { NativeStackNavigationOptions } from 'expo-router';
+
+import { useReduceMotion } from '../../services/use-device-state';
+
+export function useStackOptions(): NativeStackNavigationOptions {
+  return { headerShown: false, animation: useReduceMotion() ? 'fade' : 'default' };
+}

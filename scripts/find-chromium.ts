@@ -1,0 +1,11 @@
+import which from 'which';
+
+const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the executable named by CHROMIUM_PATH or, without that variable, one on PATH. */
+export function findChromium(): string | undefined {
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  return commands
+    .map((command) => which.sync(command, { nothrow: true }))
+    .find((path) => path !== null);
+}
