@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  parseLocalDate,
+  toLocalDate,
+  type LocalDate,
+} from './local-date';
+
+/** Returns "Today", "Yesterday", "Wednesday", "3 January" or "3 January 2025". */
+export function formatRelativeDay(localDate: LocalDate, today: LocalDate): string {
+  const daysAgo = countDaysBetween(localDate, today);
+  if (daysAgo === 0) return 'Today';
+  if (daysAgo === 1) return 'Yesterday';
+  const date = parseLocalDate(localDate);
+  if (daysAgo > 0 && daysAgo < DAYS_PER_WEEK) return format(date, 'EEEE');
+  const isThisYear = date.getFullYear() === parseLocalDate(today).getFullYear();
+  return format(date, isThisYear ? 'd MMMM' : 'd MMMM yyyy');
+}
+
+/**
+ * Returns "Today, 8:12". The time is omitted if `timestamp` falls on another day than `localDate`,
+ * as it does for a backdated record or after travel.
+ */
+export function formatRecordTime(
+  timestamp: string,
+  today: LocalDate,
+  localDate: LocalDate = toLocalDate(new Date(timestamp)),
+): string {
+  const instant = new Date(timestamp);
+  const dayLabel = formatRelativeDay(localDate, today);
+  return toLocalDate(instant) === localDate ? `${dayLabel}, ${format(instant, 'H:mm')}` : dayLabel;
+}
