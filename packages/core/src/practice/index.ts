@@ -1,3 +1,4 @@
 export * from './breathing';
 export * from './favourite';
+export * from './mood-change';
 export * from './practice-session';
