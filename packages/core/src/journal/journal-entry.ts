@@ -23,6 +23,15 @@ export const entryTextFields = [
 ] as const;
 export type EntryTextField = (typeof entryTextFields)[number];
 
+export const entryFieldLabels: Record<EntryTextField, string> = {
+  situation: 'Situation',
+  automaticThoughts: 'Automatic thoughts',
+  bodySensations: 'Body sensations',
+  evidenceFor: 'Evidence for',
+  evidenceAgainst: 'Evidence against',
+  newPerspective: 'New perspective',
+};
+
 const intensitySchema = type('number.integer >= 0').atMost(MAX_INTENSITY);
 
 export const emotionRatingSchema = type({
