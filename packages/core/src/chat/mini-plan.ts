@@ -1,6 +1,6 @@
 import { type } from 'arktype';
 
-import { baseRecordSchema, timestampSchema } from '../common';
+import { baseRecordSchema, formatCount, timestampSchema } from '../common';
 
 const proposedStepSchema = type({ text: 'string', 'exerciseId?': 'string' });
 
@@ -14,3 +14,11 @@ export const miniPlanSchema = baseRecordSchema.merge({
   steps: proposedStepSchema.merge({ done: 'boolean' }).array(),
 });
 export type MiniPlan = typeof miniPlanSchema.infer;
+
+export function countDoneSteps(plan: MiniPlan): number {
+  return plan.steps.filter((step) => step.done).length;
+}
+
+export function formatPlanProgress(plan: MiniPlan): string {
+  return `${countDoneSteps(plan)} of ${formatCount(plan.steps.length, 'step')} done`;
+}
