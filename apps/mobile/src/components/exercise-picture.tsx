@@ -2,7 +2,8 @@ import type { Exercise } from '@cbt/core';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Illustration } from '../ui/illustrations/illustration';
+import { IllustrationFrame } from '../ui/illustrations/illustration';
+import { MotifScene } from '../ui/illustrations/motif-scene';
 
 interface ExercisePictureProps {
   exercise: Exercise;
@@ -11,9 +12,8 @@ interface ExercisePictureProps {
 
 export function ExercisePicture({ exercise, style }: ExercisePictureProps): ReactElement {
   return (
-    <Illustration
-      scene={exercise.category === 'panic' ? 'anxiety' : exercise.category}
-      style={style}
-    />
+    <IllustrationFrame style={style}>
+      <MotifScene category={exercise.category} motif={exercise.motif} />
+    </IllustrationFrame>
   );
 }

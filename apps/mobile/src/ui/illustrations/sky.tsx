@@ -1,7 +1,12 @@
 import { useId, type ReactElement } from 'react';
 import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-export function Sky({ top, horizon }: { top: string; horizon: string }): ReactElement {
+export interface SkyColors {
+  top: string;
+  horizon: string;
+}
+
+export function Sky({ top, horizon }: SkyColors): ReactElement {
   const gradientId = useId();
   return (
     <>

@@ -7,6 +7,7 @@ export function JournalScene(): ReactElement {
   return (
     <>
       <Sky top="#DCEBE7" horizon="#F3F1E2" />
+
       <Circle cx="180" cy="120" r="88" fill="#fff" opacity="0.5" />
       <Path d="M88 138v62q50-10 92 6q42-16 92-6v-62z" fill="#1F6560" />
       <Path d="M180 142q-36-22-84-14v64q48-8 84 8z" fill="#fff" />
