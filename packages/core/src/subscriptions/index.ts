@@ -1,2 +1,3 @@
 export * from './entitlement';
 export * from './free-tier';
+export * from './prices';
