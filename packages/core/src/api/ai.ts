@@ -1,37 +1,27 @@
 import { type } from 'arktype';
 
 import { cardSchema, MAX_CONTEXT_MESSAGES, MAX_MESSAGE_LENGTH, proposedPlanSchema } from '../chat';
-import { isBlank, localDateSchema } from '../common';
+import { localDateSchema, nonBlankTextSchema } from '../common';
 import {
-  emotionRatingSchema,
-  MAX_EMOTION_NAME_LENGTH,
-  MAX_ENTRY_EMOTIONS,
+  entryEmotionsSchema,
   MAX_ENTRY_FIELD_LENGTH,
+  optionalEntryTextSchema,
+  requiredEntryTextSchema,
 } from '../journal';
 import { apiErrorBodySchema } from './errors';
 
 /** The limit for a whole analysis, and for each gap in the text of a chat reply. */
 export const AI_TIMEOUT_MS = 30_000;
 
-const nonBlankTextSchema = type('string').narrow(
-  (text, context) => !isBlank(text) || context.mustBe('non-blank'),
-);
-const optionalFieldSchema = type('string').atMostLength(MAX_ENTRY_FIELD_LENGTH);
-const requiredFieldSchema = nonBlankTextSchema.atMostLength(MAX_ENTRY_FIELD_LENGTH);
-
 const analysisEntrySchema = type({
   '+': 'reject',
-  situation: requiredFieldSchema,
-  automaticThoughts: requiredFieldSchema,
-  emotions: emotionRatingSchema
-    .merge({ name: type('string > 0').atMostLength(MAX_EMOTION_NAME_LENGTH) })
-    .onUndeclaredKey('reject')
-    .array()
-    .atMostLength(MAX_ENTRY_EMOTIONS),
-  'bodySensations?': optionalFieldSchema,
-  'evidenceFor?': optionalFieldSchema,
-  'evidenceAgainst?': optionalFieldSchema,
-  'newPerspective?': optionalFieldSchema,
+  situation: requiredEntryTextSchema,
+  automaticThoughts: requiredEntryTextSchema,
+  emotions: entryEmotionsSchema,
+  'bodySensations?': optionalEntryTextSchema,
+  'evidenceFor?': optionalEntryTextSchema,
+  'evidenceAgainst?': optionalEntryTextSchema,
+  'newPerspective?': optionalEntryTextSchema,
 });
 export type AnalysisEntry = typeof analysisEntrySchema.infer;
 

@@ -1,7 +1,8 @@
 import { type } from 'arktype';
 
-import { baseRecordSchema, timestampSchema } from '../common';
-import { entryTextFields, journalEntrySchema } from './journal-entry';
+import { baseRecordSchema, generateId, timestampSchema } from '../common';
+import { hasSameTextAndEmotions } from './entry-content';
+import { entryTextFields, journalEntrySchema, type JournalEntry } from './journal-entry';
 
 export const analysisResultSchema = type({
   crisis: 'boolean',
@@ -21,3 +22,33 @@ export const analysisSchema = baseRecordSchema.merge(analysisResultSchema).merge
   analysedFields: journalEntrySchema.pick(...entryTextFields, 'emotions'),
 });
 export type Analysis = typeof analysisSchema.infer;
+
+export function createPendingAnalysis(entry: JournalEntry, now: Date): Analysis {
+  return {
+    id: generateId(),
+    entryId: entry.id,
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    state: 'pending',
+    // Listed one by one, because these fields and no others leave the phone.
+    analysedFields: {
+      situation: entry.situation,
+      automaticThoughts: entry.automaticThoughts,
+      emotions: entry.emotions,
+      bodySensations: entry.bodySensations,
+      evidenceFor: entry.evidenceFor,
+      evidenceAgainst: entry.evidenceAgainst,
+      newPerspective: entry.newPerspective,
+    },
+    crisis: false,
+    breakdown: '',
+    distortions: [],
+    insights: [],
+    prompts: [],
+    exerciseIds: [],
+  };
+}
+
+export function isAnalysisOutdated(analysis: Analysis, entry: JournalEntry): boolean {
+  return !hasSameTextAndEmotions(analysis.analysedFields, entry);
+}

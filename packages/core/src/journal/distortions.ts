@@ -111,3 +111,8 @@ export type DistortionId = Distortion['id'];
 export function findDistortion(distortionId: string): Distortion | undefined {
   return distortions.find((distortion) => distortion.id === distortionId);
 }
+
+/** Keeps the order of `distortionIds`, and drops unknown and repeated ids. */
+export function findDistortions(distortionIds: readonly string[]): Distortion[] {
+  return [...new Set(distortionIds)].flatMap((id) => findDistortion(id) ?? []);
+}

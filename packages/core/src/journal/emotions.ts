@@ -1,3 +1,7 @@
+import type { EmotionRating } from './journal-entry';
+
+const DEFAULT_INTENSITY = 50;
+
 export type EmotionFamilyId = 'fear' | 'sadness' | 'shame' | 'anger' | 'strain' | 'ease';
 
 export interface EmotionFamily {
@@ -52,4 +56,10 @@ export function normaliseEmotionName(text: string): string {
 
 export function formatEmotionName(emotionName: string): string {
   return emotionName.charAt(0).toUpperCase() + emotionName.slice(1);
+}
+
+/** Keeps the existing rating if `emotions` already has `name`. */
+export function addEmotion(emotions: EmotionRating[], name: string): EmotionRating[] {
+  if (emotions.some((emotion) => emotion.name === name)) return emotions;
+  return [...emotions, { name, before: DEFAULT_INTENSITY }];
 }
