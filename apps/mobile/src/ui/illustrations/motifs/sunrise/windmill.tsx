@@ -11,7 +11,7 @@ export function Windmill(): ReactElement {
       <Path d="M160 108q20-38 40 0z" fill="#6B3815" />
       <G transform="rotate(35 180 100)">
         <Path
-          d="M180 86v-52h20v52zM194 100h52v20h-52zM180 114v52h-20v-52zM166 100h-52v-20h52z"
+          d="M174 88l-8-52h28l-8 52zM192 94l52-8v28l-52-8zM186 112l8 52h-28l8-52zM168 106l-52 8v-28l52 8z"
           fill="#1F6560"
         />
         <Stroke d="M180 34v132M114 100h132" color="#6B3815" width={3} />
