@@ -9,13 +9,18 @@ import { createObservable, type Observable } from '../services/observable';
 export type StorageState =
   { status: 'opening' | 'failed'; storage?: undefined } | { status: 'ready'; storage: Storage };
 
+type PopulateStorage = (storage: Storage) => Promise<void>;
+
 export interface StorageController {
   state: Observable<StorageState>;
   /** Never rejects: a failure sets `state` to `failed`. */
   open: () => Promise<void>;
   close: () => Promise<void>;
-  /** Keeps the current database under another name and opens an empty one. */
-  archiveAndReopen: () => Promise<void>;
+  /**
+   * Keeps the current database under another name and opens a new one. `populateStorage` writes
+   * to the new database before `state` becomes `ready`.
+   */
+  archiveAndReopen: (populateStorage?: PopulateStorage) => Promise<void>;
   deleteAllAndReopen: () => Promise<void>;
 }
 
@@ -51,11 +56,19 @@ export function createStorageController(
     }
   }
 
+  async function archiveDatabase(populateStorage: PopulateStorage | undefined): Promise<void> {
+    await databaseFile.archive();
+    if (!populateStorage) return;
+    const storage = await openStorage(databaseFile, clock.now());
+    await populateStorage(storage).finally(storage.close);
+  }
+
   return {
     state,
     open: () => queue.add(openDatabase),
     close: () => queue.add(closeDatabase),
-    archiveAndReopen: () => queue.add(() => replaceDatabase(databaseFile.archive)),
+    archiveAndReopen: (populateStorage) =>
+      queue.add(() => replaceDatabase(() => archiveDatabase(populateStorage))),
     deleteAllAndReopen: () => queue.add(() => replaceDatabase(databaseFile.deleteAll)),
   };
 }

@@ -27,6 +27,8 @@ export const settingsSchema = baseRecordSchema.merge({
   readAloud: 'boolean',
   showSafetyPlanWhenLocked: 'boolean',
   'lastBackupAt?': timestampSchema,
+  // Reused for later backups, so that the user has one code to keep.
+  'recoveryCode?': /^[0-9A-F]{32}$/,
 });
 export type Settings = typeof settingsSchema.infer;
 
