@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -6,9 +6,8 @@ import { FadeIn } from './fade-in';
 import { layoutStyles } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
-import { FADE_DURATION_MS } from './tokens';
 import { useBackButton } from './use-back-button';
-import { useServices } from '../services/services';
+import { useInitialFocus } from './use-initial-focus';
 
 interface ModalLayerProps {
   /** The accessible name. */
@@ -56,14 +55,7 @@ export function ModalLayer({ label, position, onClose, children }: ModalLayerPro
 
 /** Takes the screen reader's focus once the layer has appeared. */
 export function ModalTitle({ variant, children }: ModalTitleProps): ReactElement {
-  const { accessibility } = useServices();
-  const titleRef = useRef<View>(null);
-  useEffect(() => {
-    const timer = setTimeout(() => {
-      if (titleRef.current) accessibility.moveFocus(titleRef.current);
-    }, FADE_DURATION_MS);
-    return () => clearTimeout(timer);
-  }, [accessibility]);
+  const titleRef = useInitialFocus();
   return (
     <View ref={titleRef} accessible>
       <Text variant={variant}>{children}</Text>
