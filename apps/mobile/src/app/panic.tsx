@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../features/shell/startup-screen';
+export { PanicScreen as default } from '../features/panic/panic-screen';

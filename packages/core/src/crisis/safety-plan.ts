@@ -1,13 +1,19 @@
-import { baseRecordSchema, timestampSchema } from '../common';
+import { baseRecordSchema, isBlank } from '../common';
 
 export const SAFETY_PLAN_ID = 'safety-plan';
 
-export const crisisContactSchema = baseRecordSchema.merge({
-  createdAt: timestampSchema,
-  name: 'string',
-  phoneNumber: 'string',
-});
-export type CrisisContact = typeof crisisContactSchema.infer;
+/** In the order in which a person works through them in a crisis. */
+export const safetyPlanParts = [
+  'warningSigns',
+  'copingStrategies',
+  'peopleAndPlaces',
+  'peopleToAsk',
+  'professionals',
+  'saferSpace',
+  'reasonsToKeepGoing',
+] as const;
+export type SafetyPlanPart = (typeof safetyPlanParts)[number];
+export type SafetyPlanTexts = Record<SafetyPlanPart, string>;
 
 export const safetyPlanSchema = baseRecordSchema.merge({
   warningSigns: 'string',
@@ -19,3 +25,17 @@ export const safetyPlanSchema = baseRecordSchema.merge({
   reasonsToKeepGoing: 'string',
 });
 export type SafetyPlan = typeof safetyPlanSchema.infer;
+
+export const emptySafetyPlanTexts: SafetyPlanTexts = {
+  warningSigns: '',
+  copingStrategies: '',
+  peopleAndPlaces: '',
+  peopleToAsk: '',
+  professionals: '',
+  saferSpace: '',
+  reasonsToKeepGoing: '',
+};
+
+export function listWrittenParts(texts: SafetyPlanTexts): SafetyPlanPart[] {
+  return safetyPlanParts.filter((part) => !isBlank(texts[part]));
+}

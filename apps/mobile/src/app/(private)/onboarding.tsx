@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../features/shell/startup-screen';
+export { OnboardingScreen as default } from '../../features/onboarding/onboarding-screen';

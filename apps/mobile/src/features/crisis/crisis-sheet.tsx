@@ -1,11 +1,50 @@
+import { router } from 'expo-router';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
+import { CrisisOptions } from './crisis-options';
+import { useSafetyAccess } from './use-safety-access';
+import { useOptionalSettings } from '../../storage/settings';
 import { IconBadge } from '../../ui/icon-badge';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
+import { ContactSheet } from '../safety-plan/contact-sheet';
+import { PlanReaderSheet } from '../safety-plan/plan-reader-sheet';
 
-export function CrisisSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface CrisisSheetProps {
+  canOpenPlanEditor: boolean;
+  onBreathe: () => void;
+  onClose: () => void;
+}
+
+export function CrisisSheet({
+  canOpenPlanEditor,
+  onBreathe,
+  onClose,
+}: CrisisSheetProps): ReactElement {
+  const { canRead, canEdit } = useSafetyAccess();
+  const isOnboarded = useOptionalSettings()?.onboarded;
+  const [page, setPage] = useState<'options' | 'plan' | 'new-contact'>('options');
+
+  function openPlanEditor(): void {
+    onClose();
+    router.navigate('/safety-plan');
+  }
+
+  function startBreathing(): void {
+    onClose();
+    onBreathe();
+  }
+
+  if (page === 'new-contact' && canEdit) return <ContactSheet onClose={() => setPage('options')} />;
+  if (page === 'plan' && canRead) {
+    return (
+      <PlanReaderSheet
+        onEdit={canOpenPlanEditor && canEdit && isOnboarded ? openPlanEditor : undefined}
+        onClose={() => setPage('options')}
+      />
+    );
+  }
   return (
     <Sheet
       isOpen
@@ -17,6 +56,11 @@ export function CrisisSheet({ onClose }: { onClose: () => void }): ReactElement 
         If you might hurt yourself or you’re in danger, call your local emergency number or a crisis
         line now. A person can help in ways this app can’t.
       </Text>
+      <CrisisOptions
+        onOpenPlan={() => setPage('plan')}
+        onAddContact={() => setPage('new-contact')}
+        onBreathe={startBreathing}
+      />
     </Sheet>
   );
 }
