@@ -41,10 +41,19 @@ export function Dialog({
         <FadeIn
           style={[
             styles.panel,
-            { backgroundColor: colors.surface, marginTop: insets.top, marginBottom: insets.bottom },
+            {
+              backgroundColor: colors.background,
+              marginTop: insets.top,
+              marginBottom: insets.bottom,
+            },
           ]}
         >
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {/* Drawn over the opaque background, because the panic theme's surface is translucent. */}
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={{ backgroundColor: colors.surface }}
+            contentContainerStyle={styles.content}
+          >
             <ModalTitle variant="heading">{title}</ModalTitle>
             <Text color="textSecondary" style={styles.message}>
               {message}
