@@ -1,18 +1,22 @@
 import {
   createDraftEntry,
   createPracticeSession,
+  emptySafetyPlanTexts,
   ENTITLEMENT_ID,
   finishPracticeSession,
   generateId,
+  SAFETY_PLAN_ID,
   toLocalDate,
   type Analysis,
   type CheckIn,
   type Conversation,
+  type CrisisContact,
   type Entitlement,
   type JournalEntry,
   type Message,
   type MiniPlan,
   type PracticeSession,
+  type SafetyPlan,
 } from '../src';
 
 /** Friday 8 January 2027, 09:41 local time. */
@@ -88,6 +92,14 @@ export function buildMiniPlan(overrides: Partial<MiniPlan> = {}): MiniPlan {
     ],
     ...overrides,
   };
+}
+
+export function buildCrisisContact(overrides: Partial<CrisisContact> = {}): CrisisContact {
+  return { ...buildRecordFields(), name: 'Maya', phoneNumber: '07700 900123', ...overrides };
+}
+
+export function buildSafetyPlan(overrides: Partial<SafetyPlan> = {}): SafetyPlan {
+  return { ...emptySafetyPlanTexts, id: SAFETY_PLAN_ID, updatedAt: timestamp, ...overrides };
 }
 
 export function buildCheckIn(overrides: Partial<CheckIn> = {}): CheckIn {

@@ -23,7 +23,13 @@ const phoneNumberMessages: Record<PhoneNumberProblem, string> = {
 
 export function createCrisisContact(now: Date): CrisisContact {
   const timestamp = now.toISOString();
-  return { id: generateId(), createdAt: timestamp, updatedAt: timestamp, name: '', phoneNumber: '' };
+  return {
+    id: generateId(),
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    name: '',
+    phoneNumber: '',
+  };
 }
 
 /** Returns a message for each invalid field. */

@@ -51,7 +51,6 @@ export function IntroPager({ cardIndex, onChangeIndex }: IntroPagerProps): React
       bounces={false}
       tabIndex={0}
       accessible={false}
-      testID="intro-pager"
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       onScroll={handleScroll}

@@ -16,7 +16,13 @@ const MAX_ORB_SIZE = 190;
 const ORB_HEIGHT_RATIO = 0.22;
 const CIRCLE_SIZE = 56;
 
-function ItemCircle({ position, itemCount }: { position: number; itemCount: number }): ReactElement {
+function ItemCircle({
+  position,
+  itemCount,
+}: {
+  position: number;
+  itemCount: number;
+}): ReactElement {
   const colors = useColors();
   const [isChecked, setIsChecked] = useState(false);
   return (

@@ -27,7 +27,9 @@ export async function savePanicSession(
     showToast('info', 'This session wasn’t saved, because your journal didn’t open.');
     return;
   }
-  const autosaver = createAutosaver((value: PracticeSession) => savePracticeSession(storage, value));
+  const autosaver = createAutosaver((value: PracticeSession) =>
+    savePracticeSession(storage, value),
+  );
   autosaver.schedule(session);
   if (await autosaver.flush()) showToast('success', 'Session saved. Go gently.');
   else showToast('error', 'This session isn’t saved yet. We’ll keep trying while the app is open.');

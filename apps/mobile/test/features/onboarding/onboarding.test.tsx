@@ -1,0 +1,92 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import { tables } from '../../../src/storage/tables';
+import { applyChange, pressButton, pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/render-app';
+
+const STEP_BUTTONS = ['Continue', 'Continue', 'Continue', 'I understand'];
+const SAFETY_STEP_INDEX = 3;
+const FOCUS_STEP_INDEX = 4;
+
+async function renderOnboarding(stepIndex: number) {
+  const app = await renderApp({ settings: { onboarded: false } });
+  for (const name of STEP_BUTTONS.slice(0, stepIndex)) await pressButton(name);
+  return app;
+}
+
+function scrollPager(pageOffset: number) {
+  const contentOffset = { x: pageOffset * Dimensions.get('window').width, y: 0 };
+  fireEvent.scroll(screen.getByRole('header'), { nativeEvent: { contentOffset } });
+}
+
+describe('onboarding', () => {
+  it.each([0, 1, 2, 3, 4])('opens Panic help from step %i', async (stepIndex) => {
+    const app = await renderOnboarding(stepIndex);
+
+    await pressButton('I need help now');
+
+    expect(app.getPathname()).toBe('/panic');
+  });
+
+  it('returns to the same step after Panic help', async () => {
+    await renderOnboarding(SAFETY_STEP_INDEX);
+
+    await pressButton('I need help now');
+    await pressButton('Close panic help');
+
+    expect(screen.getByText('This app is not emergency care')).toBeOnTheScreen();
+  });
+
+  it('moves to the next card on a swipe', async () => {
+    await renderOnboarding(0);
+
+    scrollPager(0.8);
+
+    expect(screen.getByLabelText('Page 2 of 3')).toBeOnTheScreen();
+  });
+
+  it('does not mistake the scrolling that Continue starts for a swipe', async () => {
+    await renderOnboarding(2);
+
+    scrollPager(0.8);
+
+    expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
+  });
+
+  it('goes to the previous step on Android Back', async () => {
+    const { fakes } = await renderOnboarding(SAFETY_STEP_INDEX);
+
+    await applyChange(fakes.backButton.emitPress);
+
+    expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
+  });
+
+  it('opens Home with no focus area chosen', async () => {
+    const app = await renderOnboarding(FOCUS_STEP_INDEX);
+
+    await pressButton('Continue');
+
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it('refuses a fourth focus area', async () => {
+    const app = await renderOnboarding(FOCUS_STEP_INDEX);
+
+    for (const name of [/anxiety/, /Stress/, /Motivation/, /Mindfulness/])
+      await pressControl('checkbox', name);
+    await pressButton('Continue');
+
+    const [settings] = await app.readRecords(tables.settings);
+    expect(settings.focusAreas).toEqual(['anxiety', 'stress', 'motivation']);
+  });
+
+  it('reports a failed save', async () => {
+    const { fakes } = await renderOnboarding(FOCUS_STEP_INDEX);
+    fakes.databaseFile.faults.write = 'fail';
+
+    await pressButton('Continue');
+
+    expect(screen.getByText(/wasn’t saved/)).toBeOnTheScreen();
+  });
+});
