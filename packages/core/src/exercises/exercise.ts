@@ -36,6 +36,7 @@ const stepSchema = type.or(
   answerStepSchema.merge({ kind: "'choice'", options: '2 <= string[] <= 8' }),
 );
 export type Step = typeof stepSchema.infer;
+export type AnswerStep = typeof answerStepSchema.infer;
 
 export const exerciseSchema = type({
   id: /^[a-z]+(-[a-z]+)+$/,

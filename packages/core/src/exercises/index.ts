@@ -3,3 +3,4 @@ export * from './categories';
 export * from './exercise';
 export * from './lookup';
 export * from './motifs';
+export * from './search';

@@ -2,10 +2,12 @@ import { type } from 'arktype';
 
 import {
   baseRecordSchema,
+  formatRecordTime,
   generateId,
   localDateSchema,
   timestampSchema,
   toLocalDate,
+  type LocalDate,
 } from '../common';
 
 /** The `exerciseId` of Panic help sessions. Panic help is a screen, not a catalogue exercise. */
@@ -50,4 +52,9 @@ export function createPracticeSession(exerciseId: string, now: Date): PracticeSe
 export function finishPracticeSession(session: PracticeSession, now: Date): PracticeSession {
   const timestamp = now.toISOString();
   return { ...session, updatedAt: timestamp, finishedAt: timestamp, localDate: toLocalDate(now) };
+}
+
+/** Formats when the session finished or, until then, started. */
+export function formatSessionTime(session: PracticeSession, today: LocalDate): string {
+  return formatRecordTime(session.finishedAt ?? session.startedAt, today, session.localDate);
 }

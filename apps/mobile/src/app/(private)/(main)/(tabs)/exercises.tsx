@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../../../features/shell/startup-screen';
+export { LibraryScreen as default } from '../../../../features/exercises/library-screen';

@@ -1,0 +1,117 @@
+import { categoryLabels, type Exercise } from '@cbt/core';
+import History from 'lucide-react-native/icons/history';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { useMemo, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { ExerciseGate } from './exercise-gate';
+import { FavouriteButton } from './favourite-button';
+import { PastSessions, SessionCountRow } from './past-sessions';
+import { StartActions } from './start-actions';
+import { categoryTones } from '../../components/category-tones';
+import { ExercisePicture } from '../../components/exercise-picture';
+import { useUpdateSettings } from '../../components/use-update-settings';
+import { loadExerciseActivity, type ExerciseActivity } from '../../storage/sessions';
+import { useSettings } from '../../storage/settings';
+import { tables } from '../../storage/tables';
+import {
+  useStorageQuery,
+  type QueryResult,
+  type StorageQuery,
+} from '../../storage/use-storage-query';
+import { Card } from '../../ui/card';
+import { Header } from '../../ui/header';
+import { Icon } from '../../ui/icon';
+import { Row } from '../../ui/layout';
+import { ListGroup } from '../../ui/list-group';
+import { SwitchRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { getToneColors } from '../../ui/palettes';
+import { Screen } from '../../ui/screen';
+import { Tag } from '../../ui/tag';
+import { Text } from '../../ui/text';
+
+const HERO_HEIGHT_RATIO = 0.37;
+
+function useExerciseActivity(exerciseId: string): QueryResult<ExerciseActivity> {
+  const query = useMemo<StorageQuery<ExerciseActivity>>(
+    () => ({
+      tables: [tables.sessions],
+      load: (storage) => loadExerciseActivity(storage, exerciseId),
+    }),
+    [exerciseId],
+  );
+  return useStorageQuery(query);
+}
+
+function RationaleCard({ exercise }: { exercise: Exercise }): ReactElement {
+  const tone = categoryTones[exercise.category];
+  const { foreground } = getToneColors(tone);
+  return (
+    <Card tone={tone}>
+      <Row gap="md">
+        <Icon icon={Lightbulb} color={foreground} />
+        <Text variant="bodyStrong" color={foreground} accessibilityRole="header">
+          Why it helps
+        </Text>
+      </Row>
+      <Text>{exercise.whyItHelps}</Text>
+    </Card>
+  );
+}
+
+function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
+  const { readAloud } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
+  const { status, data: activity, retry } = useExerciseActivity(exercise.id);
+  const hasSessions = activity !== undefined && activity.finishedCount > 0;
+
+  return (
+    <Screen
+      hero={<ExercisePicture exercise={exercise} style={{ height: heroHeight }} />}
+      header={<Header isOverPicture actions={<FavouriteButton exerciseId={exercise.id} />} />}
+      footer={<StartActions exercise={exercise} unfinishedSession={activity?.unfinishedSession} />}
+    >
+      <Row wrap gap="sm">
+        <Tag
+          label={categoryLabels[exercise.category].title}
+          tone={categoryTones[exercise.category]}
+        />
+        <Tag label={exercise.method} />
+        <Tag label={`${exercise.minutes} min`} />
+      </Row>
+      <Text variant="title">{exercise.title}</Text>
+      <Text>{exercise.description}</Text>
+      <RationaleCard exercise={exercise} />
+      <ListGroup>
+        <SwitchRow
+          icon={Volume2}
+          title="Read steps aloud"
+          subtitle={
+            readAloud
+              ? 'Timed steps move on by themselves. What you write is never spoken.'
+              : undefined
+          }
+          isOn={readAloud}
+          onChange={(isOn) => void updateSettings({ readAloud: isOn })}
+        />
+        {hasSessions && <SessionCountRow exerciseId={exercise.id} activity={activity} />}
+      </ListGroup>
+      {hasSessions && <PastSessions exerciseId={exercise.id} activity={activity} />}
+      {status === 'failed' && (
+        <Notice
+          icon={History}
+          title="Past sessions didn’t load"
+          message="They’re still on this phone."
+          action={{ label: 'Try again', onPress: retry }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function DetailScreen(): ReactElement {
+  return <ExerciseGate destination="detail" component={ExerciseDetail} />;
+}

@@ -1,0 +1,63 @@
+import type { PracticeSession } from '@cbt/core';
+import Check from 'lucide-react-native/icons/check';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PageHeading } from './page-heading';
+import { ProgressRing } from './progress-ring';
+import type { Player } from './use-player';
+import { usePlayerExit } from './use-player-exit';
+import { categoryTones } from '../../components/category-tones';
+import { Button } from '../../ui/button';
+import { FadeIn } from '../../ui/fade-in';
+import { IconBadge } from '../../ui/icon-badge';
+import { Column } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
+import { useHaptics } from '../../ui/use-haptics';
+import { RatingFigures } from '../history/session-ratings';
+
+const RING_HEIGHT_RATIO = 0.28;
+const BADGE_SIZE = 52;
+
+function getClosingMessage({ moodBefore, moodAfter }: PracticeSession): string {
+  const isMoodNoBetter =
+    moodBefore !== undefined && moodAfter !== undefined && moodAfter <= moodBefore;
+  return isMoodNoBetter
+    ? 'Your session is saved. Practice doesn’t always lift your mood, and that doesn’t mean you did it wrong.'
+    : 'Your session is saved. There’s no hurry to get to the next thing.';
+}
+
+export function CompletionPage({ player }: { player: Player }): ReactElement {
+  const { exercise, session } = player;
+  const { requestExit } = usePlayerExit(player.autosaver);
+  const ringSize = useWindowDimensions().height * RING_HEIGHT_RATIO;
+  const playCue = useHaptics();
+  useEffect(() => playCue('success'), [playCue]);
+
+  return (
+    <Screen footer={<Button label="Done" onPress={requestExit} />}>
+      <FadeIn style={styles.page}>
+        <Column align="center">
+          <ProgressRing exercise={exercise} size={ringSize} progress={1} />
+          <View style={styles.badge}>
+            <IconBadge icon={Check} tone={categoryTones[exercise.category]} size={BADGE_SIZE} />
+          </View>
+        </Column>
+        <Column gap="sm">
+          <PageHeading align="center">You made time for this</PageHeading>
+          <Text variant="lead" color="textSecondary" align="center">
+            {getClosingMessage(session)}
+          </Text>
+        </Column>
+        <RatingFigures session={session} />
+      </FadeIn>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl, paddingTop: spacing.md },
+  badge: { marginTop: -BADGE_SIZE / 2 - spacing.xs },
+});

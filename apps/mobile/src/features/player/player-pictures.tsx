@@ -1,0 +1,49 @@
+import type { Exercise } from '@cbt/core';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { ExercisePicture } from '../../components/exercise-picture';
+import { layoutStyles, Row } from '../../ui/layout';
+import { Text } from '../../ui/text';
+import { COMPACT_FONT_SCALE, radii } from '../../ui/tokens';
+
+// These are memoised, because their pages render again on each keystroke or timer tick.
+
+interface PictureProps {
+  exercise: Exercise;
+}
+
+const BANNER_HEIGHT_RATIO = 0.26;
+
+export const BannerPicture = memo(function BannerPicture({ exercise }: PictureProps): ReactElement {
+  const height = useWindowDimensions().height * BANNER_HEIGHT_RATIO;
+  return <ExercisePicture exercise={exercise} style={{ height, borderRadius: radii.sheet }} />;
+});
+
+export const RoundPicture = memo(function RoundPicture({
+  exercise,
+  size,
+}: PictureProps & { size: number }): ReactElement {
+  return (
+    <ExercisePicture exercise={exercise} style={[styles.round, { width: size, height: size }]} />
+  );
+});
+
+/** Names the exercise on a page that has no room for a large picture. */
+export function ExerciseCaption({ exercise }: PictureProps): ReactElement {
+  return (
+    <Row gap="md">
+      <RoundPicture exercise={exercise} size={40} />
+      <Text
+        variant="captionStrong"
+        color="textSecondary"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={layoutStyles.shrink}
+      >
+        {exercise.title}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ round: { borderRadius: radii.pill } });

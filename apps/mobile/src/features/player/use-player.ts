@@ -1,0 +1,66 @@
+import {
+  listSessionTexts,
+  setAnswer,
+  type AnswerStep,
+  type Exercise,
+  type PracticeSession,
+} from '@cbt/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useSessionDraft, type SessionDraft } from './use-session-draft';
+import { useCrisisGuard } from '../crisis/use-crisis-guard';
+
+export interface Player extends SessionDraft {
+  exercise: Exercise;
+  /** The introduction precedes step 0. The summary is at `stepIndex` `exercise.steps.length`. */
+  isOnIntroduction: boolean;
+  /** True while the page at which a saved session reopened is showing. */
+  isOnResumedPage: boolean;
+  answerStep: (step: AnswerStep, text: string) => void;
+  showNextPage: () => void;
+  showPreviousPage: () => void;
+}
+
+export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | undefined): Player {
+  const draft = useSessionDraft(exercise.id, resumedSession);
+  const checkCrisisRisk = useCrisisGuard();
+  const [isOnIntroduction, setIsOnIntroduction] = useState(resumedSession === undefined);
+  const [isOnResumedPage, setIsOnResumedPage] = useState(resumedSession !== undefined);
+  // The exercise may have lost steps since the session was saved.
+  const stepIndex = Math.min(draft.session.stepIndex, exercise.steps.length);
+
+  function checkSessionTexts(): void {
+    checkCrisisRisk(...listSessionTexts(draft.session).map(({ text }) => text));
+  }
+
+  // Checking on unmount covers every way of leaving the screen.
+  const handleUnmount = useEffectEvent(checkSessionTexts);
+  useEffect(() => () => handleUnmount(), []);
+
+  function showPage(nextStepIndex: number): void {
+    setIsOnResumedPage(false);
+    setIsOnIntroduction(nextStepIndex < 0);
+    draft.updateSession({ stepIndex: Math.max(0, nextStepIndex) });
+    void draft.autosaver.flush();
+  }
+
+  return {
+    ...draft,
+    exercise,
+    isOnIntroduction,
+    isOnResumedPage,
+    answerStep: (step, text) =>
+      draft.updateSession({ answers: setAnswer(exercise, draft.session.answers, step, text) }),
+    showNextPage: () => showPage(isOnIntroduction ? 0 : stepIndex + 1),
+    showPreviousPage: () => showPage(stepIndex - 1),
+    finishSession() {
+      draft.finishSession();
+      checkSessionTexts();
+    },
+    resetSession() {
+      checkSessionTexts();
+      draft.resetSession();
+      showPage(-1);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import { createPracticeSession, finishPracticeSession, type PracticeSession } from '@cbt/core';
+import { useRef, useState } from 'react';
+
+import { useServices } from '../../services/services';
+import { useObservable } from '../../services/use-device-state';
+import type { Autosaver } from '../../storage/autosaver';
+import { savePracticeSession } from '../../storage/sessions';
+import { useAutosaver } from '../../storage/use-autosaver';
+
+export interface SessionDraft {
+  session: PracticeSession;
+  autosaver: Autosaver<PracticeSession>;
+  hasSaveFailed: boolean;
+  /** True only once the finished session is committed. */
+  isFinished: boolean;
+  updateSession: (changes: Partial<PracticeSession>) => void;
+  finishSession: () => void;
+  /** Overwrites the session with an empty one. */
+  resetSession: () => void;
+}
+
+/** Holds the session that is being played, and autosaves each change to it. */
+export function useSessionDraft(
+  exerciseId: string,
+  resumedSession: PracticeSession | undefined,
+): SessionDraft {
+  const { clock } = useServices();
+  const autosaver = useAutosaver(savePracticeSession);
+  const saveStatus = useObservable(autosaver.status);
+  const [session, setSession] = useState(
+    () => resumedSession ?? createPracticeSession(exerciseId, clock.now()),
+  );
+  // Two changes can arrive before a render, such as an autocorrection and a press on Next.
+  const latestSession = useRef(session);
+
+  function replaceSession(nextSession: PracticeSession): void {
+    latestSession.current = nextSession;
+    autosaver.schedule(nextSession);
+    setSession(nextSession);
+  }
+
+  return {
+    session,
+    autosaver,
+    hasSaveFailed: saveStatus === 'failed',
+    isFinished: session.finishedAt !== undefined && saveStatus === 'saved',
+    updateSession(changes) {
+      const updatedAt = clock.now().toISOString();
+      const nextSession = { ...latestSession.current, ...changes, updatedAt };
+      // After a Finish that failed to save, an edit withdraws it, so that no retry submits the edit.
+      if (saveStatus === 'failed') delete nextSession.finishedAt;
+      replaceSession(nextSession);
+    },
+    finishSession() {
+      replaceSession(finishPracticeSession(latestSession.current, clock.now()));
+      void autosaver.flush();
+    },
+    resetSession() {
+      replaceSession({ ...createPracticeSession(exerciseId, clock.now()), id: session.id });
+    },
+  };
+}
