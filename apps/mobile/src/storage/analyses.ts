@@ -1,8 +1,27 @@
-import type { Analysis } from '@cbt/core';
+import { isAnalysisOutdated, type Analysis, type JournalEntry } from '@cbt/core';
 
 import { selectByParent } from './record-sql';
 import type { Storage } from './storage';
 import { tables } from './tables';
+
+/** Returns the last analysis of the entry that succeeded. */
+export async function readLastAnalysis(
+  storage: Storage,
+  entryId: string,
+): Promise<Analysis | undefined> {
+  const [analysis] = await storage.readRecords(tables.analyses, {
+    where: "parent_id = ? AND status = 'done'",
+    parameters: [entryId],
+    orderBy: 'sort_key DESC',
+    limit: 1,
+  });
+  return analysis;
+}
+
+export async function hasCurrentAnalysis(storage: Storage, entry: JournalEntry): Promise<boolean> {
+  const analysis = await readLastAnalysis(storage, entry.id);
+  return analysis !== undefined && !isAnalysisOutdated(analysis, entry);
+}
 
 /**
  * Stores a pending analysis in place of its entry's failed one. Resolves to `false`, and stores

@@ -16,6 +16,10 @@ export function bufferEntry({ store }: Storage, entry: JournalEntry): void {
   setLoadedRecord(store, bufferedEntries, entry);
 }
 
+export function isEntryBuffered({ store }: Storage, entryId: string): boolean {
+  return store.hasRow(bufferedEntries.name, entryId);
+}
+
 export function dropBufferedEntry({ store }: Storage, entryId: string): void {
   store.delRow(bufferedEntries.name, entryId).delRow(FAILED_ENTRIES_TABLE, entryId);
 }

@@ -46,6 +46,12 @@ export function selectEntries(
   return { where: conditions.join(' AND '), parameters, orderBy: NEWEST_FIRST };
 }
 
+/** Counts drafts and unreadable entries too. */
+export const hasEntriesQuery: StorageQuery<boolean> = {
+  tables: [tables.entries],
+  load: async (storage) => (await storage.query('SELECT id FROM entries LIMIT 1', [])).length > 0,
+};
+
 /** Lists the emotions of the newest `entryLimit` saved entries, most frequent first. */
 function createEmotionNamesQuery(entryLimit: number): StorageQuery<string[]> {
   return {

@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../../../features/shell/startup-screen';
+export { JournalScreen as default } from '../../../../features/journal/journal-screen';

@@ -1,0 +1,1 @@
+export { FilteredEntriesScreen as default } from '../../../features/journal/filtered-entries-screen';

@@ -1,0 +1,43 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
+import { Row } from '../../ui/layout';
+import type { Action } from '../../ui/notice';
+import { BUTTON_HEIGHT, spacing } from '../../ui/tokens';
+import { AnalysisAvailability } from '../analysis/analysis-availability';
+
+interface EditorFooterProps {
+  onDelete: () => void;
+  onAnalyse: () => void;
+  mainAction: Action;
+}
+
+const MIN_WIDTH_FOR_FULL_LABEL = 375;
+
+export function EditorFooter({ onDelete, onAnalyse, mainAction }: EditorFooterProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  return (
+    <>
+      <AnalysisAvailability />
+      <Row gap="sm">
+        <IconButton icon={Trash} label="Delete entry" size={BUTTON_HEIGHT} onPress={onDelete} />
+        <Button
+          label={isNarrow ? 'Analyse' : 'Analyse with AI'}
+          aria-label="Analyse with AI"
+          icon={isNarrow ? undefined : Sparkles}
+          variant="tonal"
+          onPress={onAnalyse}
+          style={styles.analyseButton}
+        />
+        <Button {...mainAction} />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ analyseButton: { flex: 1, paddingHorizontal: spacing.sm } });

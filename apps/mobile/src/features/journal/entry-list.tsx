@@ -1,0 +1,97 @@
+import { formatPeriodTitle, type LocalDate } from '@cbt/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EntryCard } from './entry-card';
+import { LoadFailure } from '../../components/load-failure';
+import { useToday } from '../../services/use-clock';
+import type { Selection } from '../../storage/record-sql';
+import { tables } from '../../storage/tables';
+import { useLoadedRecord, usePagedRecordIds } from '../../storage/use-records';
+import { Column } from '../../ui/layout';
+import { GroupTitle } from '../../ui/list-group';
+import { SkeletonCards } from '../../ui/skeleton';
+import { CARD_GAP, SCREEN_MARGIN } from '../../ui/tokens';
+
+interface EntryRowProps {
+  entryId: string;
+  previousEntryId: string | undefined;
+  today: LocalDate;
+}
+
+interface EntryListProps {
+  /** Must keep its identity between renders. */
+  selection: Selection;
+  header: ReactElement;
+  emptyState: ReactElement | null;
+  /** Keeps the last entry clear of a floating button. */
+  bottomPadding?: number;
+}
+
+const EntryRow = memo(function EntryRow({
+  entryId,
+  previousEntryId = '',
+  today,
+}: EntryRowProps): ReactElement | null {
+  const entry = useLoadedRecord(tables.entries, entryId);
+  const previousEntry = useLoadedRecord(tables.entries, previousEntryId);
+  if (!entry) return null;
+  const periodTitle = formatPeriodTitle(entry.localDate, today);
+  const previousPeriodTitle = previousEntry && formatPeriodTitle(previousEntry.localDate, today);
+  return (
+    <Column gap="sm" style={styles.row}>
+      {periodTitle !== previousPeriodTitle && <GroupTitle>{periodTitle}</GroupTitle>}
+      <EntryCard entry={entry} today={today} />
+    </Column>
+  );
+});
+
+export function EntryList({
+  selection,
+  header,
+  emptyState,
+  bottomPadding = 0,
+}: EntryListProps): ReactElement {
+  const today = useToday();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const {
+    status,
+    data: entryIds,
+    retry,
+    loadNextPage,
+  } = usePagedRecordIds(tables.entries, selection);
+  const placeholders = {
+    loading: <SkeletonCards />,
+    failed: <LoadFailure onRetry={retry} />,
+    ready: emptyState,
+  };
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [selection]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={entryIds ?? []}
+      keyExtractor={(entryId) => entryId}
+      renderItem={({ item, index }) => (
+        <EntryRow entryId={item} previousEntryId={entryIds?.[index - 1]} today={today} />
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholders[status]}
+      onEndReached={loadNextPage}
+      // The default would keep a newly saved entry out of sight, above the first visible one.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  row: { paddingBottom: CARD_GAP },
+});
