@@ -1,4 +1,5 @@
 export * from './api';
+export * from './backup';
 export * from './chat';
 export * from './common';
 export * from './crisis';

@@ -16,6 +16,9 @@ export interface RecordRow {
   json: string;
 }
 
+/** A connection, a `Storage` or a `Transaction`. */
+export type SqlReader = Pick<SqlConnection, 'query'>;
+
 const UPSERT_BATCH_SIZE = 100;
 
 export function selectById(id: string): Selection {
@@ -31,7 +34,7 @@ export function selectByParent(parentId: string): Selection {
 }
 
 export function queryRows<Row>(
-  connection: SqlConnection,
+  connection: SqlReader,
   table: Table,
   columns: string,
   { where = 'TRUE', parameters = [], orderBy, limit = -1 }: Selection,
@@ -44,7 +47,7 @@ export function queryRows<Row>(
 }
 
 export async function queryIds(
-  connection: SqlConnection,
+  connection: SqlReader,
   table: Table,
   selection: Selection,
 ): Promise<string[]> {

@@ -1,0 +1,82 @@
+import type { RecoveryCode } from '@cbt/core';
+import Share from 'lucide-react-native/icons/share';
+import { useState, type ReactElement } from 'react';
+
+import { BackupResult } from './backup-result';
+import { RecoveryCodeCard } from './recovery-code-card';
+import { useBackup } from './use-backup';
+import { IllustratedIntro } from '../../components/illustrated-intro';
+import { TaskButton } from '../../components/task-button';
+import { Button } from '../../ui/button';
+import { TouchableCard } from '../../ui/card';
+import { FieldError } from '../../ui/field-error';
+import { Header } from '../../ui/header';
+import { layoutStyles, Row } from '../../ui/layout';
+import { Screen } from '../../ui/screen';
+import { SelectionMark } from '../../ui/selection-mark';
+import { Text } from '../../ui/text';
+import { useBackButton } from '../../ui/use-back-button';
+
+interface CreateBackupStepProps {
+  recoveryCode: RecoveryCode;
+  isPreviousCode: boolean;
+  onReplaceCode: () => void;
+  onClose: () => void;
+}
+
+export function CreateBackupStep({
+  recoveryCode,
+  isPreviousCode,
+  onReplaceCode,
+  onClose,
+}: CreateBackupStepProps): ReactElement {
+  const { progressPercent, errorMessage, result, saveBackup } = useBackup(recoveryCode);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+  const isRunning = progressPercent !== undefined;
+  useBackButton(onClose);
+
+  if (result) return <BackupResult unreadableCount={result.unreadableCount} onClose={onClose} />;
+  return (
+    <Screen
+      header={<Header title="New backup" onExit={onClose} />}
+      footer={
+        <>
+          {errorMessage !== undefined && <FieldError message={errorMessage} />}
+          <TaskButton
+            label="Save backup file"
+            icon={Share}
+            disabled={!isConfirmed}
+            progressLabel="Making your backup"
+            progressPercent={progressPercent}
+            onPress={saveBackup}
+          />
+        </>
+      }
+    >
+      <IllustratedIntro
+        title="Your recovery code"
+        message={
+          isPreviousCode
+            ? 'It’s the same code as last time. Check that you still have it, because nobody can open your backup without it.'
+            : 'Write it down or put it in a password manager. Nobody can open your backup without it, not even us.'
+        }
+      />
+      <RecoveryCodeCard recoveryCode={recoveryCode} />
+      <TouchableCard
+        role="checkbox"
+        aria-checked={isConfirmed}
+        haptic="selection"
+        disabled={isRunning}
+        onPress={() => setIsConfirmed(!isConfirmed)}
+      >
+        <Row gap="md">
+          <SelectionMark isSelected={isConfirmed} />
+          <Text style={layoutStyles.fill}>I’ve kept this code somewhere other than this phone</Text>
+        </Row>
+      </TouchableCard>
+      {isPreviousCode && !isRunning && (
+        <Button label="Use a new code" variant="plain" size="compact" onPress={onReplaceCode} />
+      )}
+    </Screen>
+  );
+}
