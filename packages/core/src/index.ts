@@ -4,6 +4,8 @@ export * from './chat';
 export * from './common';
 export * from './crisis';
 export * from './exercises';
+export * from './export';
+export * from './import';
 export * from './journal';
 export * from './practice';
 export * from './programmes';

@@ -1,9 +1,10 @@
 import { mergeBackupSettings, type BaseRecord } from '@cbt/core';
 
 import type { ProgressListener } from '../batches';
-import { parseRecord, queryRows, selectByIds, type RecordRow, type SqlReader } from '../record-sql';
+import type { SqlReader } from '../record-sql';
 import { getSettings } from '../settings';
 import type { Storage } from '../storage';
+import { readStoredVersions } from '../stored-versions';
 import { tables, type Table } from '../tables';
 import type { OpenedBackup } from './open-backup';
 
@@ -16,24 +17,16 @@ export interface RestoreCounts {
 /** Has no key for a table that is empty in the backup. */
 export type RestorePreview = ReadonlyMap<Table, RestoreCounts>;
 
-/** Maps ids to `updatedAt`. Unreadable records are omitted, so that the backup replaces them. */
-async function readUpdateTimes(
-  reader: SqlReader,
-  table: Table,
-  records: BaseRecord[],
-): Promise<Map<string, string | undefined>> {
-  const selection = selectByIds(records.map(({ id }) => id));
-  const rows = await queryRows<RecordRow>(reader, table, 'id, json', selection);
-  return new Map(rows.map((row) => [row.id, parseRecord(table, row.json)?.updatedAt]));
-}
-
+/** An unreadable stored record counts as absent, so that the backup repairs it. */
 async function selectNewerRecords(
   reader: SqlReader,
   table: Table,
   records: BaseRecord[],
 ): Promise<BaseRecord[]> {
-  const storedTimes = await readUpdateTimes(reader, table, records);
-  return records.filter(({ id, updatedAt }) => updatedAt > (storedTimes.get(id) ?? ''));
+  const storedRecords = await readStoredVersions(reader, table, records);
+  return records.filter(
+    ({ id, updatedAt }) => updatedAt > (storedRecords.get(id)?.updatedAt ?? ''),
+  );
 }
 
 async function selectChanges(
