@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { getToneColors, type Tone } from './palettes';
 import { useColors } from './theme';
@@ -13,15 +13,18 @@ interface ToneProps {
 
 function useCardStyle(tone: Tone | undefined): ViewStyle {
   const colors = useColors();
-  const shape = { borderRadius: radii.card, padding: spacing.lg, gap: spacing.sm };
-  if (tone) return { ...shape, backgroundColor: colors[getToneColors(tone).background] };
-  return { ...shape, backgroundColor: colors.surface, boxShadow: `0 2px 10px ${colors.shadow}` };
+  if (tone) return { backgroundColor: colors[getToneColors(tone).background] };
+  return { backgroundColor: colors.surface, boxShadow: `0 2px 10px ${colors.shadow}` };
 }
 
 export function Card({ tone, style, ...props }: ViewProps & ToneProps): ReactElement {
-  return <View style={[useCardStyle(tone), style]} {...props} />;
+  return <View style={[styles.card, useCardStyle(tone), style]} {...props} />;
 }
 
 export function TouchableCard({ tone, style, ...props }: TouchableProps & ToneProps): ReactElement {
-  return <Touchable style={[useCardStyle(tone), style]} {...props} />;
+  return <Touchable style={[styles.card, useCardStyle(tone), style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.card, padding: spacing.lg, gap: spacing.sm },
+});
