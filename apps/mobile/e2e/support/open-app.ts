@@ -7,6 +7,8 @@ import type { Seed } from '../../dev/seed-records';
 export interface AppOptions extends Seed {
   url?: string;
   now?: Date;
+  /** Selects the real HTTP adapters, with the server at this address. */
+  serverUrl?: string;
   /** Runs in the browser before the app starts, so it cannot use the test's variables. */
   configureFakes?: (fakes: FakeServices) => unknown;
 }
@@ -35,9 +37,9 @@ export const test = baseTest.extend({
 /** Opens the preview as a user who has finished onboarding, unless `settings` says otherwise. */
 export async function openApp(
   page: Page,
-  { url = '/', now = TEST_NOW, configureFakes, ...seed }: AppOptions = {},
+  { url = '/', now = TEST_NOW, serverUrl, configureFakes, ...seed }: AppOptions = {},
 ) {
-  const options = JSON.stringify({ seed, nowMs: now.getTime() });
+  const options = JSON.stringify({ seed, serverUrl, nowMs: now.getTime() });
   await page.addInitScript(
     `globalThis.previewOptions = { ...${options}, configureFakes: ${configureFakes} };`,
   );
