@@ -12,10 +12,12 @@ import {
   type Conversation,
   type CrisisContact,
   type Entitlement,
+  type FocusArea,
   type JournalEntry,
   type Message,
   type MiniPlan,
   type PracticeSession,
+  type ProgrammeProgress,
   type SafetyPlan,
 } from '../src';
 
@@ -105,6 +107,20 @@ export function buildSafetyPlan(overrides: Partial<SafetyPlan> = {}): SafetyPlan
 export function buildCheckIn(overrides: Partial<CheckIn> = {}): CheckIn {
   const localDate = overrides.localDate ?? TEST_TODAY;
   return { id: localDate, updatedAt: timestamp, localDate, mood: 3, note: '', ...overrides };
+}
+
+/** The first `completedDayCount` days were all completed on `localDate`. */
+export function buildProgrammeProgress(
+  focusArea: FocusArea,
+  completedDayCount: number,
+  localDate = '2027-01-07',
+): ProgrammeProgress {
+  const updatedAt = `${localDate}T12:00:00.000Z`;
+  const completedDays = Array.from({ length: completedDayCount }, (_, dayIndex) => ({
+    dayIndex,
+    localDate,
+  }));
+  return { id: focusArea, startedAt: updatedAt, updatedAt, completedDays };
 }
 
 export function buildEntitlement(overrides: Partial<Entitlement> = {}): Entitlement {

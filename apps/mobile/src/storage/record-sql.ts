@@ -21,6 +21,12 @@ export type SqlReader = Pick<SqlConnection, 'query'>;
 
 const UPSERT_BATCH_SIZE = 100;
 
+// INSERT OR REPLACE would remove the old row without firing a trigger, and `streak_starts` needs one.
+const UPDATE_ON_CONFLICT = `ON CONFLICT (id) DO UPDATE SET
+  updated_at = excluded.updated_at, local_date = excluded.local_date,
+  parent_id = excluded.parent_id, status = excluded.status, sort_key = excluded.sort_key,
+  search_text = excluded.search_text, json = excluded.json`;
+
 export function selectById(id: string): Selection {
   return { where: 'id = ?', parameters: [id] };
 }
@@ -86,9 +92,10 @@ export async function upsertRecords(
   for (let offset = 0; offset < records.length; offset += UPSERT_BATCH_SIZE) {
     const batch = records.slice(offset, offset + UPSERT_BATCH_SIZE);
     await connection.run(
-      `INSERT OR REPLACE INTO ${table.name}
+      `INSERT INTO ${table.name}
          (id, updated_at, local_date, parent_id, status, sort_key, search_text, json)
-       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}`,
+       VALUES ${batch.map(() => '(?, ?, ?, ?, ?, ?, ?, ?)').join(', ')}
+       ${UPDATE_ON_CONFLICT}`,
       batch.flatMap((record) => serialiseRecord(table, record)),
     );
   }

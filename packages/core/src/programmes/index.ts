@@ -1,3 +1,4 @@
 export * from './catalogue';
 export * from './programme';
 export * from './programme-progress';
+export * from './programme-status';

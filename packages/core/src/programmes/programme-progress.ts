@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 
-import { baseRecordSchema, localDateSchema, timestampSchema } from '../common';
-import { focusAreaSchema } from '../exercises';
+import { baseRecordSchema, localDateSchema, timestampSchema, toLocalDate } from '../common';
+import { focusAreaSchema, type FocusArea } from '../exercises';
 
 /** `id` is the programme's focus area. */
 export const programmeProgressSchema = baseRecordSchema.merge({
@@ -10,3 +10,22 @@ export const programmeProgressSchema = baseRecordSchema.merge({
   completedDays: type({ dayIndex: '0 <= number.integer < 7', localDate: localDateSchema }).array(),
 });
 export type ProgrammeProgress = typeof programmeProgressSchema.infer;
+
+export function createProgrammeProgress(focusArea: FocusArea, now: Date): ProgrammeProgress {
+  const timestamp = now.toISOString();
+  return { id: focusArea, updatedAt: timestamp, startedAt: timestamp, completedDays: [] };
+}
+
+/** A day that is already complete keeps its date. */
+export function addCompletedDay(
+  progress: ProgrammeProgress,
+  dayIndex: number,
+  now: Date,
+): ProgrammeProgress {
+  if (progress.completedDays.some((day) => day.dayIndex === dayIndex)) return progress;
+  return {
+    ...progress,
+    updatedAt: now.toISOString(),
+    completedDays: [...progress.completedDays, { dayIndex, localDate: toLocalDate(now) }],
+  };
+}

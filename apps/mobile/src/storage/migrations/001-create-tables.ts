@@ -1,3 +1,5 @@
+import { createStreakStartsSql } from './001-create-streak-starts';
+
 const tableNames = [
   'settings',
   'entitlements',
@@ -42,4 +44,5 @@ export const createTablesSql = `
   CREATE INDEX sending_messages ON messages (status) WHERE status = 'sending';
   CREATE INDEX mini_plans_by_date ON mini_plans (status, sort_key);
   CREATE INDEX check_ins_by_date ON check_ins (local_date);
+  ${createStreakStartsSql}
 `;
