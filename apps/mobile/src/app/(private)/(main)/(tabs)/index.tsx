@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../../../features/shell/startup-screen';
+export { HomeScreen as default } from '../../../../features/home/home-screen';

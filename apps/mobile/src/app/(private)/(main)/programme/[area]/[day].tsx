@@ -1,0 +1,1 @@
+export { ProgrammeDayScreen as default } from '../../../../../features/programmes/programme-day-screen';

@@ -1,0 +1,1 @@
+export { ProgrammeListScreen as default } from '../../../features/programmes/programme-list-screen';
