@@ -46,7 +46,7 @@ defineScenes('crisis sheet without contacts', { url: '/panic' }, async (page, re
   await waitForText(page, /calmer day/);
   await recordScene('crisis-plan-empty');
 
-  await pressButton(page, 'Back to ways to get help');
+  await pressButton(page, 'More ways to get help');
   await pressButton(page, 'Add someone to call');
   await page.getByLabel('Name').fill('Maya');
   await pressButton(page, 'Close');

@@ -14,6 +14,9 @@ export interface Point {
   text: string;
 }
 
+// Larger text would break words beside the badge on a narrow screen.
+const MAX_FONT_SCALE = 1.8;
+
 /** A card of short points, each with an icon. */
 export function PointList({ points }: { points: readonly Point[] }): ReactElement {
   return (
@@ -23,8 +26,10 @@ export function PointList({ points }: { points: readonly Point[] }): ReactElemen
           <Row key={title} gap="md" align="flex-start">
             <IconBadge icon={icon} tone={tone} size={36} />
             <Column fill>
-              <Text variant="bodyStrong">{title}</Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                {title}
+              </Text>
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {text}
               </Text>
             </Column>

@@ -1,14 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
+import { PointList, type Point } from '../../components/point-list';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { IconBadge } from '../../ui/icon-badge';
-import { Column, Row } from '../../ui/layout';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -18,7 +16,7 @@ interface ConsentSheetProps {
   onDecline: () => void;
 }
 
-const disclosures: { icon: LucideIcon; title: string; text: string }[] = [
+const disclosures: Point[] = [
   {
     icon: Send,
     title: 'What is sent',
@@ -50,21 +48,7 @@ export function ConsentSheet({ isOpen, onAgree, onDecline }: ConsentSheetProps):
         </>
       }
     >
-      <Card>
-        <Column gap="lg">
-          {disclosures.map(({ icon, title, text }) => (
-            <Row key={title} gap="md" align="flex-start">
-              <IconBadge icon={icon} size={36} />
-              <Column fill>
-                <Text variant="bodyStrong">{title}</Text>
-                <Text variant="caption" color="textSecondary">
-                  {text}
-                </Text>
-              </Column>
-            </Row>
-          ))}
-        </Column>
-      </Card>
+      <PointList points={disclosures} />
       <Text variant="caption" color="textSecondary" align="center">
         You can withdraw this at any time in Settings.
       </Text>

@@ -23,7 +23,7 @@ export function CrisisSheet({
   onClose,
 }: CrisisSheetProps): ReactElement {
   const { canRead, canEdit } = useSafetyAccess();
-  const isOnboarded = useOptionalSettings()?.onboarded;
+  const settings = useOptionalSettings();
   const [page, setPage] = useState<'options' | 'plan' | 'new-contact'>('options');
 
   function openPlanEditor(): void {
@@ -36,31 +36,35 @@ export function CrisisSheet({
     onBreathe();
   }
 
-  if (page === 'new-contact' && canEdit) return <ContactSheet onClose={() => setPage('options')} />;
   if (page === 'plan' && canRead) {
     return (
       <PlanReaderSheet
-        onEdit={canOpenPlanEditor && canEdit && isOnboarded ? openPlanEditor : undefined}
+        onEdit={canOpenPlanEditor && canEdit && settings?.onboarded ? openPlanEditor : undefined}
         onClose={() => setPage('options')}
       />
     );
   }
   return (
-    <Sheet
-      isOpen
-      title="You don’t have to face this alone"
-      badge={<IconBadge icon={HeartHandshake} tone="rose" size={52} />}
-      onClose={onClose}
-    >
-      <Text>
-        If you might hurt yourself or you’re in danger, call your local emergency number or a crisis
-        line now. A person can help in ways this app can’t.
-      </Text>
-      <CrisisOptions
-        onOpenPlan={() => setPage('plan')}
-        onAddContact={() => setPage('new-contact')}
-        onBreathe={startBreathing}
-      />
-    </Sheet>
+    <>
+      <Sheet
+        isOpen={page !== 'new-contact' || !canEdit}
+        title="You don’t have to face this alone"
+        badge={<IconBadge icon={HeartHandshake} tone="rose" size={52} />}
+        onClose={onClose}
+      >
+        <Text>
+          If you might hurt yourself or you’re in danger, call your local emergency number or a
+          crisis line now. A person can help in ways this app can’t.
+        </Text>
+        <CrisisOptions
+          onOpenPlan={() => setPage('plan')}
+          onAddContact={() => setPage('new-contact')}
+          onBreathe={startBreathing}
+        />
+      </Sheet>
+      {page === 'new-contact' && settings && (
+        <ContactSheet isHidden={!canEdit} onClose={() => setPage('options')} />
+      )}
+    </>
   );
 }

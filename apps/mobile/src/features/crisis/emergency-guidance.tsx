@@ -7,13 +7,11 @@ import { PointList, type Point } from '../../components/point-list';
 const guidancePoints: Point[] = [
   {
     icon: PhoneCall,
-    tone: 'rose',
     title: 'Make an emergency call',
-    text: 'Dial from the Phone app, or tap Emergency on your phone’s passcode screen. It needs no internet or credit.',
+    text: 'Dial from the Phone app, or tap Emergency on your phone’s passcode screen. You don’t need internet for this.',
   },
   {
     icon: Users,
-    tone: 'rose',
     title: 'Go to someone nearby',
     text: 'Anyone will do. You could say, “I’m not safe on my own right now.”',
   },

@@ -22,6 +22,7 @@ export interface IntroPagerProps {
 
 /** The window height that the text and the buttons need. The picture takes the rest. */
 const RESERVED_HEIGHT = 368;
+const MAX_PICTURE_HEIGHT_RATIO = 0.54;
 
 export function IntroPager({ cardIndex, onChangeIndex }: IntroPagerProps): ReactElement {
   const windowSize = useWindowDimensions();
@@ -29,6 +30,9 @@ export function IntroPager({ cardIndex, onChangeIndex }: IntroPagerProps): React
   const [width, setWidth] = useState(windowSize.width);
   const scrollRef = useRef<ScrollView>(null);
   const visibleIndex = useRef(cardIndex);
+  const availableHeight = windowSize.height - RESERVED_HEIGHT;
+  const pictureHeight = Math.min(availableHeight, windowSize.height * MAX_PICTURE_HEIGHT_RATIO);
+  const pictureStyle = { height: pictureHeight, marginBottom: availableHeight - pictureHeight };
 
   useEffect(() => {
     if (visibleIndex.current !== cardIndex)
@@ -36,10 +40,12 @@ export function IntroPager({ cardIndex, onChangeIndex }: IntroPagerProps): React
   }, [cardIndex, width, reduceMotion]);
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    // A resize also moves the offset, before the pages have taken the new width.
+    const pageWidth = nativeEvent.contentSize.width / introCards.length;
+    if (pageWidth === 0 || Math.abs(pageWidth - nativeEvent.layoutMeasurement.width) > 1) return;
     // Movement away from `cardIndex` is a swipe. Movement towards it comes from `scrollTo`.
     const wasAtCardIndex = visibleIndex.current === cardIndex;
-    const nearestIndex = Math.round(nativeEvent.contentOffset.x / width);
-    visibleIndex.current = Math.min(nearestIndex, introCards.length - 1);
+    visibleIndex.current = Math.round(nativeEvent.contentOffset.x / pageWidth);
     if (wasAtCardIndex) onChangeIndex(visibleIndex.current);
   }
 
@@ -62,10 +68,7 @@ export function IntroPager({ cardIndex, onChangeIndex }: IntroPagerProps): React
     >
       {introCards.map(({ scene, title, text }, index) => (
         <View key={scene} aria-hidden={index !== cardIndex} style={{ width }}>
-          <Illustration
-            scene={scene}
-            style={[styles.picture, { height: windowSize.height - RESERVED_HEIGHT }]}
-          />
+          <Illustration scene={scene} style={[styles.picture, pictureStyle]} />
           <Column gap="md" justify="center" style={styles.text}>
             <Text variant="title" align="center">
               {title}

@@ -16,31 +16,31 @@ export const groundingPrompts: readonly GroundingPrompt[] = [
   {
     itemCount: 5,
     icon: Eye,
-    title: 'Find five things\nyou can see',
+    title: 'Find five things you can see',
     hint: 'Name each one to yourself.\nTap a circle if it helps.',
   },
   {
     itemCount: 4,
     icon: Hand,
-    title: 'Find four things\nyou can touch',
+    title: 'Find four things you can touch',
     hint: 'Your sleeve, the floor, a wall.\nNotice how each one feels.',
   },
   {
     itemCount: 3,
     icon: Ear,
-    title: 'Find three things\nyou can hear',
+    title: 'Find three things you can hear',
     hint: 'Start with sounds close by.\nThen listen further away.',
   },
   {
     itemCount: 2,
     icon: Flower2,
-    title: 'Find two things\nyou can smell',
+    title: 'Find two things you can smell',
     hint: 'The air, your clothes, your skin.\nOr recall a smell you like.',
   },
   {
     itemCount: 1,
     icon: Coffee,
-    title: 'Find one thing\nyou can taste',
+    title: 'Find one thing you can taste',
     hint: 'A sip of water counts.\nSo does a taste you remember.',
   },
 ];

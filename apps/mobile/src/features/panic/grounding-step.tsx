@@ -13,7 +13,7 @@ import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
 const MAX_ORB_SIZE = 190;
-const ORB_HEIGHT_RATIO = 0.22;
+const ORB_HEIGHT_RATIO = 0.21;
 const CIRCLE_SIZE = 56;
 
 function ItemCircle({
@@ -51,7 +51,7 @@ export function GroundingStep({ itemCount, icon, title, hint }: GroundingPrompt)
       <Orb size={orbSize}>
         <Icon icon={icon} color="onPrimary" size={orbSize / 4} />
       </Orb>
-      <Text variant="title" align="center">
+      <Text variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       <Text variant="lead" color="textSecondary" align="center">
@@ -67,6 +67,7 @@ export function GroundingStep({ itemCount, icon, title, hint }: GroundingPrompt)
 }
 
 const styles = StyleSheet.create({
+  title: { maxWidth: 268 },
   circles: { alignSelf: 'stretch', marginTop: spacing.sm },
   circle: {
     flex: 1,

@@ -1,16 +1,20 @@
 import { MAX_RATING } from '@cbt/core';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Leaf from 'lucide-react-native/icons/leaf';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { IntensityRatings } from './use-panic-flow';
 import { useAnnouncement } from '../../services/use-announcement';
 import { Button } from '../../ui/button';
 import { FadeIn } from '../../ui/fade-in';
+import { IconBadge } from '../../ui/icon-badge';
 import { Column } from '../../ui/layout';
 import { RatingCard } from '../../ui/rating-card';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { CrisisBanner } from '../crisis/crisis-banner';
+import { useOpenCrisisSheet } from '../crisis/crisis-sheet-provider';
 
 interface RatingsStepProps {
   ratings: IntensityRatings;
@@ -30,12 +34,13 @@ export function RatingsStep({
   onRepeat,
   onOfferLayout,
 }: RatingsStepProps): ReactElement {
+  const openCrisisSheet = useOpenCrisisSheet();
   const isStillIntense = (ratings.intensityAfter ?? 0) >= HIGH_INTENSITY;
   useAnnouncement('You stayed with it. How strong was the panic?');
   useAnnouncement(isStillIntense ? OFFER_TEXT : undefined);
   return (
     // Aligned to the top, so that the offer does not move the slider that is being dragged.
-    <Column gap="md" style={{ flexGrow: 1, paddingTop: spacing.sm }}>
+    <Column gap="md" style={styles.step}>
       <Column gap="xs">
         <Text variant="title">You stayed with it</Text>
         <Text color="textSecondary">How strong was the panic? You can skip this.</Text>
@@ -54,13 +59,31 @@ export function RatingsStep({
         endLabels={END_LABELS}
         onChange={(intensityAfter) => onChange({ ...ratings, intensityAfter })}
       />
-      {isStillIntense && (
-        <FadeIn onLayout={onOfferLayout} style={{ gap: spacing.sm }}>
+      {isStillIntense ? (
+        <FadeIn onLayout={onOfferLayout} style={styles.offer}>
           <Text>{OFFER_TEXT}</Text>
           <Button label="Try another round" icon={RotateCw} variant="tonal" onPress={onRepeat} />
-          <CrisisBanner />
+          <Button
+            label="Get help from a person"
+            icon={HeartHandshake}
+            variant="tonal"
+            onPress={openCrisisSheet}
+          />
         </FadeIn>
+      ) : (
+        <Column gap="md" align="center" justify="center" style={styles.aftercare}>
+          <IconBadge icon={Leaf} />
+          <Text color="textSecondary" align="center">
+            Panic is tiring. Take the next few minutes slowly, if you can.
+          </Text>
+        </Column>
       )}
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flexGrow: 1, paddingTop: spacing.md },
+  offer: { gap: spacing.sm },
+  aftercare: { flexGrow: 1, padding: spacing.xl },
+});

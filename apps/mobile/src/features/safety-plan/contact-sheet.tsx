@@ -16,13 +16,20 @@ import { BUTTON_HEIGHT } from '../../ui/tokens';
 interface ContactSheetProps {
   /** Omitted to add a contact. */
   contact?: CrisisContact;
+  /** Hides the form and keeps what has been typed. */
+  isHidden?: boolean;
   onClose: () => void;
 }
 
-export function ContactSheet({ contact, onClose }: ContactSheetProps): ReactElement {
+export function ContactSheet({
+  contact,
+  isHidden,
+  onClose,
+}: ContactSheetProps): ReactElement | null {
   const form = useContactForm(contact, onClose);
   const phoneInputRef = useRef<TextInput>(null);
   const [openDialog, setOpenDialog] = useState<'discard' | 'delete'>();
+  if (isHidden) return null;
 
   const footer = (
     <Row gap="sm">

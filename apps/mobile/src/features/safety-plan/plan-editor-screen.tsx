@@ -1,17 +1,15 @@
 import { safetyPlanParts } from '@cbt/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { PartField } from './part-field';
+import { usePlanDraft } from './use-plan-draft';
 import { LoadFailure } from '../../components/load-failure';
 import { PanicHelpButton } from '../../components/panic-help-button';
 import { SaveFailureNotice } from '../../components/save-failure';
-import { useServices } from '../../services/services';
-import { useObservable } from '../../services/use-device-state';
-import { updateSafetyPlan, useSafetyPlan, type SafetyPlanChanges } from '../../storage/safety-plan';
-import { useAutosaver } from '../../storage/use-autosaver';
 import { Button } from '../../ui/button';
+import { Dialog } from '../../ui/dialog';
 import { Header } from '../../ui/header';
 import { layoutStyles, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -19,36 +17,35 @@ import { SkeletonCards } from '../../ui/skeleton';
 import { StepProgress } from '../../ui/step-progress';
 import { Text } from '../../ui/text';
 import { COMPACT_FONT_SCALE } from '../../ui/tokens';
+import { useBackButton } from '../../ui/use-back-button';
 
 function closeEditor(): void {
   router.dismissTo('/safety-plan');
 }
 
 export function PlanEditorScreen(): ReactElement {
-  const { clock } = useServices();
   const params = useLocalSearchParams<{ part?: string }>();
-  const { status, data: savedTexts, retry } = useSafetyPlan();
-  const autosaver = useAutosaver(updateSafetyPlan);
-  const saveStatus = useObservable(autosaver.status);
+  const { status, data: texts, retry, saveStatus, changeText, flushChanges } = usePlanDraft();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const [changes, setChanges] = useState<SafetyPlanChanges>();
+  const [isLeaveDialogOpen, setIsLeaveDialogOpen] = useState(false);
   const part = safetyPlanParts.find((name) => name === params.part) ?? safetyPlanParts[0];
   const partIndex = safetyPlanParts.indexOf(part);
   const isLastPart = partIndex === safetyPlanParts.length - 1;
-
-  function changeText(text: string): void {
-    const nextChanges = { ...changes, [part]: text, updatedAt: clock.now().toISOString() };
-    setChanges(nextChanges);
-    autosaver.schedule(nextChanges);
-  }
+  const hasSaveFailed = saveStatus === 'failed';
 
   function showPart(index: number): void {
     router.setParams({ part: safetyPlanParts[index] });
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
+  function requestClose(): void {
+    void flushChanges().then((isSaved) => (isSaved ? closeEditor() : setIsLeaveDialogOpen(true)));
+  }
+
+  useBackButton(requestClose, hasSaveFailed);
+
   const header = (
-    <Header exit="close" onExit={closeEditor} actions={<PanicHelpButton />}>
+    <Header exit="close" onExit={requestClose} actions={<PanicHelpButton />}>
       {saveStatus === 'saved' && (
         <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           Saved
@@ -63,26 +60,37 @@ export function PlanEditorScreen(): ReactElement {
       )}
       <Button
         label={isLastPart ? 'Done' : 'Next'}
-        onPress={isLastPart ? closeEditor : () => showPart(partIndex + 1)}
+        onPress={isLastPart ? requestClose : () => showPart(partIndex + 1)}
         style={layoutStyles.fill}
       />
     </Row>
   );
 
   return (
-    <Screen scrollRef={scrollRef} header={header} footer={savedTexts && footer}>
+    <Screen scrollRef={scrollRef} header={header} footer={texts && footer}>
+      <Stack.Screen options={{ gestureEnabled: !hasSaveFailed }} />
       <StepProgress filledCount={partIndex + 1} stepCount={safetyPlanParts.length} />
-      {saveStatus === 'failed' && <SaveFailureNotice onRetry={() => void autosaver.flush()} />}
+      {hasSaveFailed && <SaveFailureNotice onRetry={() => void flushChanges()} />}
       {status === 'loading' && <SkeletonCards count={1} />}
       {status === 'failed' && <LoadFailure onRetry={retry} />}
-      {savedTexts && (
+      {texts && (
         <PartField
           key={part}
           part={part}
-          text={changes?.[part] ?? savedTexts[part]}
-          onChangeText={changeText}
+          text={texts[part]}
+          onChangeText={(text) => changeText(part, text)}
         />
       )}
+      <Dialog
+        isOpen={isLeaveDialogOpen}
+        title="Leave before this is saved?"
+        message="We’ll keep trying, but your latest words could be lost if the app closes first."
+        confirmLabel="Leave"
+        cancelLabel="Stay"
+        isDestructive
+        onConfirm={closeEditor}
+        onCancel={() => setIsLeaveDialogOpen(false)}
+      />
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ export function PlanReaderSheet({ onEdit, onClose }: PlanReaderSheetProps): Reac
       isOpen
       title="My safety plan"
       onClose={onClose}
-      footer={<Button label="Back to ways to get help" onPress={onClose} />}
+      footer={<Button label="More ways to get help" onPress={onClose} />}
     >
       {status === 'loading' && <SkeletonCards count={1} />}
       {status === 'failed' && <LoadFailureNotice subject="plan" onRetry={retry} />}

@@ -3,27 +3,27 @@ import { StyleSheet } from 'react-native';
 
 import { ContactList } from './contact-list';
 import { PartList } from './part-list';
+import { IllustratedIntro } from '../../components/illustrated-intro';
 import { PanicHelpButton } from '../../components/panic-help-button';
 import { useUpdateSettings } from '../../components/use-update-settings';
 import { useSettings } from '../../storage/settings';
 import { Header } from '../../ui/header';
-import { Illustration } from '../../ui/illustrations/illustration';
 import { ListGroup } from '../../ui/list-group';
 import { SwitchRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { radii, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
 
 export function SafetyPlanScreen(): ReactElement {
   const { showSafetyPlanWhenLocked } = useSettings();
   const updateSettings = useUpdateSettings();
   return (
     <Screen header={<Header actions={<PanicHelpButton />} />}>
-      <Illustration scene="safety" style={styles.picture} />
-      <Text variant="title">My safety plan</Text>
-      <Text color="textSecondary">
-        Write it on a calmer day, so it’s ready for a hard one. Start anywhere. One line is enough.
-      </Text>
+      <IllustratedIntro
+        scene="safety"
+        title="My safety plan"
+        message="Write it on a calmer day, so it’s ready for a hard one. Start anywhere. One line is enough."
+      />
       <Text variant="heading" style={styles.heading}>
         People to call
       </Text>
@@ -48,6 +48,5 @@ export function SafetyPlanScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 2.2, borderRadius: radii.card, marginBottom: spacing.xs },
   heading: { marginTop: spacing.md },
 });

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 
 import { tables } from '../../../src/storage/tables';
 import { applyChange, pressButton, pressControl } from '../../support/interactions';
@@ -8,6 +7,7 @@ import { renderApp } from '../../support/render-app';
 const STEP_BUTTONS = ['Continue', 'Continue', 'Continue', 'I understand'];
 const SAFETY_STEP_INDEX = 3;
 const FOCUS_STEP_INDEX = 4;
+const PAGE_WIDTH = 390;
 
 async function renderOnboarding(stepIndex: number) {
   const app = await renderApp({ settings: { onboarded: false } });
@@ -16,8 +16,12 @@ async function renderOnboarding(stepIndex: number) {
 }
 
 function scrollPager(pageOffset: number) {
-  const contentOffset = { x: pageOffset * Dimensions.get('window').width, y: 0 };
-  fireEvent.scroll(screen.getByRole('header'), { nativeEvent: { contentOffset } });
+  const nativeEvent = {
+    contentOffset: { x: pageOffset * PAGE_WIDTH },
+    contentSize: { width: 3 * PAGE_WIDTH },
+    layoutMeasurement: { width: PAGE_WIDTH },
+  };
+  fireEvent.scroll(screen.getByRole('header'), { nativeEvent });
 }
 
 describe('onboarding', () => {
@@ -60,6 +64,14 @@ describe('onboarding', () => {
     await applyChange(fakes.backButton.emitPress);
 
     expect(screen.getByLabelText('Page 3 of 3')).toBeOnTheScreen();
+  });
+
+  it('offers to restore a backup', async () => {
+    const app = await renderOnboarding(0);
+
+    await pressButton('Restore a backup');
+
+    expect(app.getPathname()).toBe('/restore');
   });
 
   it('opens Home with no focus area chosen', async () => {

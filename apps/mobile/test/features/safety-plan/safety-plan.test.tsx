@@ -148,6 +148,16 @@ describe('safety plan', () => {
     expect(screen.getByLabelText(WARNING_SIGNS_LABEL)).toHaveDisplayValue('I cancel plans');
   });
 
+  it('asks before closing the editor with text that could not be saved', async () => {
+    const { fakes } = await renderApp({ url: '/safety-plan/edit' });
+    fakes.databaseFile.faults.write = 'fail';
+    await enterText(WARNING_SIGNS_LABEL, 'I cancel plans');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Leave before this is saved?')).toBeOnTheScreen();
+  });
+
   it('saves the choice to show it while locked', async () => {
     const app = await renderApp({ url: '/safety-plan' });
 
