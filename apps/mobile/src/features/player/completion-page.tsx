@@ -16,6 +16,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useHaptics } from '../../ui/use-haptics';
+import { CrisisBanner } from '../crisis/crisis-banner';
 import { RatingFigures } from '../history/session-ratings';
 
 const RING_HEIGHT_RATIO = 0.28;
@@ -37,7 +38,14 @@ export function CompletionPage({ player }: { player: Player }): ReactElement {
   useEffect(() => playCue('success'), [playCue]);
 
   return (
-    <Screen footer={<Button label="Done" onPress={requestExit} />}>
+    <Screen
+      footer={
+        <>
+          {player.hasCrisisRisk && <CrisisBanner />}
+          <Button label="Done" onPress={requestExit} />
+        </>
+      }
+    >
       <FadeIn style={styles.page}>
         <Column align="center">
           <ProgressRing exercise={exercise} size={ringSize} progress={1} />

@@ -1,7 +1,8 @@
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Player } from './use-player';
 import { usePlayerExit } from './use-player-exit';
@@ -57,13 +58,20 @@ export function PlayerFrame({
   control,
   children,
 }: PlayerFrameProps): ReactElement {
-  const { exercise, session, autosaver, isOnIntroduction } = player;
+  const { exercise, session, autosaver, isOnIntroduction, hasSaveFailed } = player;
   const { isConfirming, requestExit, confirmExit, cancelExit } = usePlayerExit(autosaver);
   const pageCount = exercise.steps.length + 1;
   useBackButton(isOnIntroduction ? requestExit : player.showPreviousPage);
 
+  // The failure notice is at the top, which a long page has scrolled out of view.
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    if (hasSaveFailed) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasSaveFailed]);
+
   return (
     <Screen
+      scrollRef={scrollRef}
       header={
         <Header exit="close" exitLabel="Exit" onExit={requestExit} actions={<ReadAloudButton />}>
           {!isOnIntroduction && (
@@ -89,7 +97,7 @@ export function PlayerFrame({
         </Row>
       }
     >
-      {player.hasSaveFailed && <SaveFailureNotice onRetry={() => void autosaver.flush()} />}
+      {hasSaveFailed && <SaveFailureNotice onRetry={() => void autosaver.flush()} />}
       {player.isOnResumedPage && (
         <Card tone="primary" style={styles.resumeNotice}>
           <Text variant="caption" style={layoutStyles.shrink}>

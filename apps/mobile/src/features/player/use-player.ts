@@ -16,6 +16,8 @@ export interface Player extends SessionDraft {
   isOnIntroduction: boolean;
   /** True while the page at which a saved session reopened is showing. */
   isOnResumedPage: boolean;
+  /** Whether the crisis guard flagged the session when it was finished. */
+  hasCrisisRisk: boolean;
   answerStep: (step: AnswerStep, text: string) => void;
   showNextPage: () => void;
   showPreviousPage: () => void;
@@ -26,11 +28,12 @@ export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | 
   const checkCrisisRisk = useCrisisGuard();
   const [isOnIntroduction, setIsOnIntroduction] = useState(resumedSession === undefined);
   const [isOnResumedPage, setIsOnResumedPage] = useState(resumedSession !== undefined);
+  const [hasCrisisRisk, setHasCrisisRisk] = useState(false);
   // The exercise may have lost steps since the session was saved.
   const stepIndex = Math.min(draft.session.stepIndex, exercise.steps.length);
 
-  function checkSessionTexts(): void {
-    checkCrisisRisk(...listSessionTexts(draft.session).map(({ text }) => text));
+  function checkSessionTexts(): boolean {
+    return checkCrisisRisk(...listSessionTexts(draft.session).map(({ text }) => text));
   }
 
   // Checking on unmount covers every way of leaving the screen.
@@ -49,13 +52,14 @@ export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | 
     exercise,
     isOnIntroduction,
     isOnResumedPage,
+    hasCrisisRisk,
     answerStep: (step, text) =>
       draft.updateSession({ answers: setAnswer(exercise, draft.session.answers, step, text) }),
     showNextPage: () => showPage(isOnIntroduction ? 0 : stepIndex + 1),
     showPreviousPage: () => showPage(stepIndex - 1),
     finishSession() {
       draft.finishSession();
-      checkSessionTexts();
+      setHasCrisisRisk(checkSessionTexts());
     },
     resetSession() {
       checkSessionTexts();
