@@ -13,10 +13,14 @@ interface PictureProps {
   exercise: Exercise;
 }
 
-const BANNER_HEIGHT_RATIO = 0.26;
+// The window height that the bars and a typical step need.
+const RESERVED_HEIGHT = 520;
+const MIN_BANNER_HEIGHT = 128;
+const MAX_BANNER_HEIGHT = 250;
 
 export const BannerPicture = memo(function BannerPicture({ exercise }: PictureProps): ReactElement {
-  const height = useWindowDimensions().height * BANNER_HEIGHT_RATIO;
+  const freeHeight = useWindowDimensions().height - RESERVED_HEIGHT;
+  const height = Math.max(MIN_BANNER_HEIGHT, Math.min(MAX_BANNER_HEIGHT, freeHeight));
   return <ExercisePicture exercise={exercise} style={{ height, borderRadius: radii.sheet }} />;
 });
 

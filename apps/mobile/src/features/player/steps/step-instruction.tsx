@@ -1,5 +1,5 @@
 import { findQuotedAnswer } from '@cbt/core';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AnswerQuote } from './answer-quote';
 import type { StepPageProps } from './step-page-props';
@@ -8,17 +8,22 @@ import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { PageHeading } from '../page-heading';
 
-/** The step's title, the earlier answer that it quotes, and its body. */
-export function StepInstruction({ player, step }: StepPageProps): ReactElement {
+/** The step's title, then `children`, then the earlier answer that it quotes and its body. */
+export function StepInstruction({
+  player,
+  step,
+  children,
+}: PropsWithChildren<StepPageProps>): ReactElement {
   const quotedAnswer = findQuotedAnswer(player.session.answers, step);
   const tone = categoryTones[player.exercise.category];
   const isTimed = 'seconds' in step;
   const align = isTimed ? 'center' : 'left';
   return (
-    <Column gap={quotedAnswer ? 'md' : 'sm'}>
+    <Column gap="md">
       <PageHeading variant={isTimed ? 'heading' : 'title'} align={align}>
         {step.title}
       </PageHeading>
+      {children}
       {quotedAnswer && <AnswerQuote answer={quotedAnswer} tone={tone} align={align} />}
       <Text variant="lead" align={align}>
         {step.body}

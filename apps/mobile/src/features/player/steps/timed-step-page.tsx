@@ -2,7 +2,7 @@ import { findQuotedAnswer } from '@cbt/core';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { CountdownStatus, formatDuration } from './countdown-status';
 import { StepInstruction } from './step-instruction';
@@ -12,7 +12,7 @@ import { BreathingPacer } from '../../../components/breathing-pacer';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, layoutStyles } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
-import { BUTTON_HEIGHT } from '../../../ui/tokens';
+import { BUTTON_HEIGHT, spacing } from '../../../ui/tokens';
 import { useIsLocked } from '../../lock/use-is-locked';
 import { PlayerFrame } from '../player-frame';
 import { ProgressRing } from '../progress-ring';
@@ -47,30 +47,33 @@ export function TimedStepPage({
 
   return (
     <PlayerFrame player={player} control={!isComplete && pauseButton}>
-      <Column gap="md" justify="center" style={layoutStyles.grow}>
-        {step.kind === 'breathing' && !isComplete ? (
-          <Column align="center" gap="sm">
-            <BreathingPacer
-              pattern={step.pattern}
-              elapsedMs={elapsedMs}
-              isPaused={isPaused || isLocked}
-              reservedHeight={reservedHeight}
-              onPhaseChange={speakBreathingCue}
-            />
-            <Tag label={`${formatDuration(remainingSeconds)} left`} />
-          </Column>
-        ) : (
-          <Column align="center" gap="md">
-            <ProgressRing
-              exercise={player.exercise}
-              size={Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, freeHeight))}
-              progress={1 - remainingSeconds / step.seconds}
-            />
-            <CountdownStatus countdown={countdown} />
-          </Column>
-        )}
-        <StepInstruction player={player} step={step} />
+      <Column justify="center" style={layoutStyles.grow}>
+        <StepInstruction player={player} step={step}>
+          {step.kind === 'breathing' && !isComplete ? (
+            <Column align="center" gap="sm">
+              <BreathingPacer
+                pattern={step.pattern}
+                elapsedMs={elapsedMs}
+                isPaused={isPaused || isLocked}
+                reservedHeight={reservedHeight}
+                onPhaseChange={speakBreathingCue}
+              />
+              <Tag label={`${formatDuration(remainingSeconds)} left`} />
+            </Column>
+          ) : (
+            <Column align="center" gap="md" style={styles.timer}>
+              <ProgressRing
+                exercise={player.exercise}
+                size={Math.max(MIN_RING_SIZE, Math.min(MAX_RING_SIZE, freeHeight))}
+                progress={1 - remainingSeconds / step.seconds}
+              />
+              <CountdownStatus countdown={countdown} />
+            </Column>
+          )}
+        </StepInstruction>{' '}
       </Column>
     </PlayerFrame>
   );
 }
+
+const styles = StyleSheet.create({ timer: { marginTop: spacing.sm } });
