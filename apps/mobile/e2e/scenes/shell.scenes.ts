@@ -9,3 +9,8 @@ defineScenes(
     await recordScene('startup');
   },
 );
+
+defineScenes('shell not found', { url: '/no-such-page' }, async (page, recordScene) => {
+  await waitForText(page, 'This page isn’t here');
+  await recordScene('shell-not-found');
+});

@@ -1,1 +1,3 @@
+export * from './relock';
+export * from './reminder-time';
 export * from './settings';

@@ -8,6 +8,9 @@ import { useStorageState } from '../../storage/storage-provider';
 import { OverlayHost, OverlayProvider } from '../../ui/overlay-host';
 import { ConsentProvider } from '../consent/consent-provider';
 import { CrisisSheetProvider } from '../crisis/crisis-sheet-provider';
+import { LockGate } from '../lock/lock-gate';
+import { RecoveryScreen } from '../recovery/recovery-screen';
+import { ReminderProvider } from '../reminders/reminder-provider';
 
 function PrivateStack(): ReactElement {
   const { onboarded } = useSettings();
@@ -26,16 +29,29 @@ function PrivateStack(): ReactElement {
 /** The layout of every route that reads stored records. */
 export function PrivateLayout(): ReactElement {
   const { status } = useStorageState();
-  if (status !== 'ready') return <StartupScreen />;
+  if (status === 'opening') return <StartupScreen />;
+  if (status === 'failed') {
+    return (
+      <OverlayProvider>
+        <OverlayHost>
+          <RecoveryScreen />
+        </OverlayHost>
+      </OverlayProvider>
+    );
+  }
   return (
-    <OverlayProvider>
-      <ConsentProvider>
-        <CrisisSheetProvider>
-          <OverlayHost>
-            <PrivateStack />
-          </OverlayHost>
-        </CrisisSheetProvider>
-      </ConsentProvider>
-    </OverlayProvider>
+    <LockGate>
+      <ReminderProvider>
+        <OverlayProvider>
+          <ConsentProvider>
+            <CrisisSheetProvider>
+              <OverlayHost>
+                <PrivateStack />
+              </OverlayHost>
+            </CrisisSheetProvider>
+          </ConsentProvider>
+        </OverlayProvider>
+      </ReminderProvider>
+    </LockGate>
   );
 }

@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../../../features/shell/startup-screen';
+export { SettingsScreen as default } from '../../../../features/settings/settings-screen';

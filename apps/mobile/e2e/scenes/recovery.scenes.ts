@@ -1,0 +1,13 @@
+import { defineScenes } from '../support/define-scenes';
+import { pressButton, waitForText } from '../support/open-app';
+
+defineScenes(
+  'recovery screen',
+  { configureFakes: (fakes) => (fakes.databaseFile.faults.open = 'fail') },
+  async (page, recordScene) => {
+    await waitForText(page, 'We couldn’t open your journal');
+    await recordScene('recovery');
+    await pressButton(page, 'Start afresh');
+    await recordScene('recovery-start-afresh');
+  },
+);

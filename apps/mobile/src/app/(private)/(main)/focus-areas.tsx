@@ -1,0 +1,1 @@
+export { FocusAreasScreen as default } from '../../../features/settings/focus-areas-screen';
