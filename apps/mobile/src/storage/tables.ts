@@ -6,6 +6,9 @@ import {
   entitlementSchema,
   entryTextFields,
   favouriteSchema,
+  getConversationTime,
+  isDraftConversation,
+  isPlanFinished,
   journalEntrySchema,
   messageSchema,
   miniPlanSchema,
@@ -79,7 +82,8 @@ export const tables = {
   })),
   favourites: defineTable('favourites', favouriteSchema),
   conversations: defineTable('conversations', conversationSchema, (conversation) => ({
-    sortKey: conversation.updatedAt,
+    status: isDraftConversation(conversation) ? 'draft' : 'started',
+    sortKey: getConversationTime(conversation),
   })),
   messages: defineTable('messages', messageSchema, (message) => ({
     parentId: message.conversationId,
@@ -87,7 +91,7 @@ export const tables = {
     sortKey: message.sequenceNumber,
   })),
   miniPlans: defineTable('mini_plans', miniPlanSchema, (plan) => ({
-    status: plan.steps.every((step) => step.done) ? 'finished' : 'started',
+    status: isPlanFinished(plan) ? 'finished' : 'started',
     sortKey: plan.updatedAt,
   })),
   crisisContacts: defineTable('crisis_contacts', crisisContactSchema, (contact) => ({

@@ -1,31 +1,45 @@
-import { type } from 'arktype';
+import { baseRecordSchema, isBlank, timestampSchema } from '../common';
 
-import { baseRecordSchema, timestampSchema } from '../common';
-import { proposedPlanSchema } from './mini-plan';
-
-export const MAX_MESSAGE_LENGTH = 2000;
-export const MAX_CONTEXT_MESSAGES = 20;
+export const MAX_CONVERSATION_TITLE_LENGTH = 60;
 
 export const conversationSchema = baseRecordSchema.merge({
   createdAt: timestampSchema,
+  'lastMessageAt?': timestampSchema,
+  // Empty until the first message.
   title: 'string',
   unsentText: 'string',
 });
 export type Conversation = typeof conversationSchema.infer;
 
-export const cardSchema = type({ type: "'exercise' | 'plan'", ref: 'string' });
-export type MessageCard = typeof cardSchema.infer;
+export function createDraftConversation(id: string, now: Date): Conversation {
+  const timestamp = now.toISOString();
+  return { id, createdAt: timestamp, updatedAt: timestamp, title: '', unsentText: '' };
+}
 
-export const messageSchema = baseRecordSchema.merge({
-  conversationId: 'string',
-  createdAt: timestampSchema,
-  // Orders a conversation's messages. `createdAt` cannot, because the clock can be set back.
-  sequenceNumber: 'number.integer >= 0',
-  role: "'user' | 'assistant'",
-  text: 'string',
-  cards: cardSchema.array(),
-  'miniPlan?': proposedPlanSchema,
-  crisis: 'boolean',
-  state: "'sending' | 'sent' | 'failed'",
-});
-export type Message = typeof messageSchema.infer;
+/** A draft has no message yet. It is stored only while it holds unsent text. */
+export function isDraftConversation(conversation: Conversation): boolean {
+  return conversation.title === '';
+}
+
+/** The timestamp that the list shows and sorts by. Renaming and typing do not change it. */
+export function getConversationTime(conversation: Conversation): string {
+  return conversation.lastMessageAt ?? conversation.updatedAt;
+}
+
+/** Puts `messageText` on one line and, if it is too long, shortens it at a word boundary. */
+export function createConversationTitle(messageText: string): string {
+  const line = messageText.trim().replace(/\s+/g, ' ');
+  if (line.length <= MAX_CONVERSATION_TITLE_LENGTH) return line;
+  const maxPrefixLength = MAX_CONVERSATION_TITLE_LENGTH - 1;
+  const spaceIndex = line.lastIndexOf(' ', maxPrefixLength);
+  const prefix = line.slice(0, spaceIndex > 0 ? spaceIndex : maxPrefixLength);
+  // The range drops the first half of a surrogate pair that the cut has split.
+  return `${prefix.replace(/[.,;:\ud800-\udbff]$/, '')}…`;
+}
+
+export function findConversationTitleError(title: string): string | undefined {
+  if (isBlank(title)) return 'Give this conversation a name.';
+  if (title.length > MAX_CONVERSATION_TITLE_LENGTH)
+    return `Keep the name to ${MAX_CONVERSATION_TITLE_LENGTH} characters or fewer.`;
+  return undefined;
+}

@@ -1,2 +1,4 @@
 export * from './conversation';
+export * from './message';
 export * from './mini-plan';
+export * from './plan-form';

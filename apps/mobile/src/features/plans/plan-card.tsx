@@ -1,4 +1,10 @@
-import { countDoneSteps, formatPlanProgress, type MiniPlan } from '@cbt/core';
+import {
+  countDoneSteps,
+  formatPlanProgress,
+  getPlanTitle,
+  isPlanFinished,
+  type MiniPlan,
+} from '@cbt/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -19,10 +25,14 @@ export function PlanCard({ plan }: { plan: MiniPlan }): ReactElement {
   return (
     <TouchableCard onPress={() => router.navigate(`/plan/${plan.id}`)} style={{ gap: spacing.md }}>
       <Row gap="md">
-        <IconBadge icon={nextStep ? ListChecks : CircleCheck} tone={nextStep ? 'amber' : 'green'} />
+        {isPlanFinished(plan) ? (
+          <IconBadge icon={CircleCheck} tone="green" />
+        ) : (
+          <IconBadge icon={ListChecks} tone="amber" />
+        )}
         <Column fill>
           <Text variant="bodyStrong" numberOfLines={3}>
-            {plan.title}
+            {getPlanTitle(plan)}
           </Text>
           <Text variant="caption" color="textSecondary">
             {formatPlanProgress(plan)}

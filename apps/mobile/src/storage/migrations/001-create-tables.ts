@@ -40,6 +40,7 @@ export const createTablesSql = `
   CREATE INDEX sessions_by_date ON sessions (status, local_date, sort_key);
   CREATE INDEX sessions_by_exercise ON sessions (parent_id, status, sort_key);
   CREATE INDEX conversations_by_date ON conversations (sort_key);
+  CREATE INDEX draft_conversations ON conversations (status, sort_key) WHERE status = 'draft';
   CREATE INDEX messages_by_conversation ON messages (parent_id, sort_key);
   CREATE INDEX sending_messages ON messages (status) WHERE status = 'sending';
   CREATE INDEX mini_plans_by_date ON mini_plans (status, sort_key);

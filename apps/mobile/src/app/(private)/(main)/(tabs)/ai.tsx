@@ -1,1 +1,1 @@
-export { StartupScreen as default } from '../../../../features/shell/startup-screen';
+export { ConversationsScreen as default } from '../../../../features/chat/conversations/conversations-screen';

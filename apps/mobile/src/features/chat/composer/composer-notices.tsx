@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { OfflineNotice } from '../../../components/ai-notices';
+import { SaveFailureNotice } from '../../../components/save-failure';
+import { useIsOnline } from '../../../services/use-device-state';
+import { radii, spacing } from '../../../ui/tokens';
+import { CrisisBanner } from '../../crisis/crisis-banner';
+
+interface ComposerNoticesProps {
+  isFlagged: boolean;
+  hasSaveFailed: boolean;
+  onRetrySave: () => void;
+}
+
+// Taller notices scroll, so that large text cannot push the field off a small screen.
+const MAX_HEIGHT_RATIO = 0.3;
+
+export function ComposerNotices({
+  isFlagged,
+  hasSaveFailed,
+  onRetrySave,
+}: ComposerNoticesProps): ReactElement | null {
+  const isOnline = useIsOnline();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
+  if (isOnline && !isFlagged && !hasSaveFailed) return null;
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, { maxHeight }]}
+      contentContainerStyle={styles.content}
+    >
+      {isFlagged && <CrisisBanner />}
+      {hasSaveFailed && <SaveFailureNotice onRetry={onRetrySave} />}
+      {!isOnline && <OfflineNotice />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, borderRadius: radii.card },
+  content: { gap: spacing.sm },
+});

@@ -1,0 +1,90 @@
+import { MAX_MESSAGE_LENGTH, type Conversation } from '@cbt/core';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ComposerNotices } from './composer-notices';
+import { RemainingMessages } from './remaining-messages';
+import { useComposer } from './use-composer';
+import { useIsOnline } from '../../../services/use-device-state';
+import { CharacterCount } from '../../../ui/character-count';
+import { Chip, ChipScroller } from '../../../ui/chip';
+import { FieldError } from '../../../ui/field-error';
+import { IconButton } from '../../../ui/icon-button';
+import { Row } from '../../../ui/layout';
+import { TextArea } from '../../../ui/text-area';
+import { useColors } from '../../../ui/theme';
+import { useQuickActions } from '../use-quick-actions';
+
+interface ComposerProps {
+  conversation: Conversation;
+  hasQuickActions: boolean;
+}
+
+const FIELD_HEIGHT = 50;
+
+// At a larger scale the placeholder wraps, and the field shows only two lines of a message.
+const MAX_FONT_SCALE = 1.5;
+
+function QuickActionChips(): ReactElement {
+  return (
+    <ChipScroller>
+      {useQuickActions().map(({ label, icon, disabled, onPress }) => (
+        <Chip key={label} label={label} icon={icon} disabled={disabled} onPress={onPress} />
+      ))}
+    </ChipScroller>
+  );
+}
+
+/** Owns the unsent text, so that a keystroke renders nothing outside this component. */
+export function Composer({ conversation, hasQuickActions }: ComposerProps): ReactElement {
+  const colors = useColors();
+  const isOnline = useIsOnline();
+  const [isFocused, setIsFocused] = useState(false);
+  const { text, isTooLong, canSend, isFlagged, hasSaveFailed, changeText, sendMessage, retrySave } =
+    useComposer(conversation);
+  const validBorderColor = isFocused ? colors.primary : colors.border;
+  const borderColor = isTooLong ? colors.danger : validBorderColor;
+
+  return (
+    <>
+      <ComposerNotices
+        isFlagged={isFlagged}
+        hasSaveFailed={hasSaveFailed}
+        onRetrySave={retrySave}
+      />
+      {hasQuickActions && text === '' && <QuickActionChips />}
+      <Row gap="sm" align="flex-end">
+        <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
+          <TextArea
+            label="Message"
+            placeholder="What’s on your mind?"
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            minLines={1}
+            maxLines={4}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          />
+        </View>
+        <IconButton
+          icon={ArrowUp}
+          label="Send"
+          variant={canSend ? 'primary' : 'muted'}
+          size={FIELD_HEIGHT}
+          haptic="selection"
+          disabled={!canSend}
+          onPress={() => void sendMessage()}
+        />
+      </Row>
+      <CharacterCount length={text.length} limit={MAX_MESSAGE_LENGTH} />
+      {isTooLong && <FieldError message="Too long for one message." />}
+      {isOnline && !isFlagged && !isTooLong && <RemainingMessages />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flex: 1, borderRadius: FIELD_HEIGHT / 2, borderWidth: 1, overflow: 'hidden' },
+});

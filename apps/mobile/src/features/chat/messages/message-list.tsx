@@ -1,0 +1,38 @@
+import type { Message } from '@cbt/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+
+import { MessageOptions } from './message-options';
+import { MessageRow } from './message-row';
+import { useAutoScroll } from './use-auto-scroll';
+
+interface MessageListProps {
+  /** Oldest first. */
+  messageIds: string[];
+  onStartReached: () => void;
+}
+
+export function MessageList({ messageIds, onStartReached }: MessageListProps): ReactElement {
+  const [selectedMessage, setSelectedMessage] = useState<Message>();
+  const lastId = messageIds.at(-1);
+  const autoScrollProps = useAutoScroll(lastId);
+  return (
+    <>
+      <FlashList
+        data={messageIds}
+        keyExtractor={(id) => id}
+        renderItem={({ item: id }) => (
+          <MessageRow id={id} isLast={id === lastId} onOpenOptions={setSelectedMessage} />
+        )}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
+        onStartReached={onStartReached}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        {...autoScrollProps}
+      />
+      {selectedMessage && (
+        <MessageOptions message={selectedMessage} onClose={() => setSelectedMessage(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import type { ScrollViewProps } from 'react-native';
+
+interface AutoScrollProps extends Pick<
+  ScrollViewProps,
+  'onScroll' | 'onLayout' | 'onContentSizeChange'
+> {
+  ref: RefObject<FlashListRef<string> | null>;
+}
+
+const END_THRESHOLD = 48;
+
+/**
+ * Returns list props that keep the end in view until the user scrolls up, and again whenever
+ * `lastId` changes. FlashList 2.0's own autoscroll skips growth within 100 ms of a scroll event.
+ */
+export function useAutoScroll(lastId: string | undefined): AutoScrollProps {
+  const ref = useRef<FlashListRef<string>>(null);
+  const isEnabled = useRef(true);
+  const previousOffset = useRef(0);
+
+  const scrollToEnd = useCallback(() => {
+    // FlashList's own scrollToEnd throws from a timer if the list has unmounted meanwhile.
+    if (isEnabled.current) ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+  }, []);
+
+  useEffect(() => {
+    isEnabled.current = true;
+    scrollToEnd();
+  }, [lastId, scrollToEnd]);
+
+  return {
+    ref,
+    onLayout: scrollToEnd,
+    onContentSizeChange: scrollToEnd,
+    onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+      if (distanceFromEnd <= END_THRESHOLD) isEnabled.current = true;
+      else if (contentOffset.y < previousOffset.current) isEnabled.current = false;
+      previousOffset.current = contentOffset.y;
+    },
+  };
+}

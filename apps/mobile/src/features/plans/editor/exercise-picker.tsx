@@ -1,0 +1,59 @@
+import { canOpenExercise, exerciseCatalogue, normaliseSearchText, type Exercise } from '@cbt/core';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Unlink from 'lucide-react-native/icons/unlink';
+import { useState, type ReactElement } from 'react';
+
+import { useIsPremium } from '../../../components/use-is-premium';
+import { Button } from '../../../ui/button';
+import { ListGroup } from '../../../ui/list-group';
+import { SearchField } from '../../../ui/search-field';
+import { Text } from '../../../ui/text';
+import { ExerciseRow } from '../exercise-row';
+
+interface ExercisePickerProps {
+  selectedId: string | undefined;
+  /** `undefined` removes the link. */
+  onSelect: (exercise: Exercise | undefined) => void;
+}
+
+export function ExercisePicker({ selectedId, onSelect }: ExercisePickerProps): ReactElement {
+  const isPremium = useIsPremium();
+  const [searchText, setSearchText] = useState('');
+  const matches = exerciseCatalogue.filter(({ title }) =>
+    normaliseSearchText(title).includes(normaliseSearchText(searchText)),
+  );
+  const unlockedMatches = matches.filter((exercise) => canOpenExercise(exercise, isPremium));
+  const lockedMatches = matches.filter((exercise) => !canOpenExercise(exercise, isPremium));
+
+  return (
+    <>
+      <SearchField label="Search exercises" value={searchText} onChangeText={setSearchText} />
+      {selectedId !== undefined && (
+        <Button
+          label="Remove the link"
+          icon={Unlink}
+          variant="tonal"
+          size="compact"
+          onPress={() => onSelect(undefined)}
+        />
+      )}
+      {matches.length === 0 ? (
+        <Text color="textSecondary" align="center">
+          No exercise matches that. Try another word.
+        </Text>
+      ) : (
+        <ListGroup>
+          {[...unlockedMatches, ...lockedMatches].map((exercise) => (
+            <ExerciseRow
+              key={exercise.id}
+              exercise={exercise}
+              actionIcon={exercise.id === selectedId ? Check : Plus}
+              onPress={() => onSelect(exercise)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}

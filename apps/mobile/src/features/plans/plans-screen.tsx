@@ -1,0 +1,69 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PlanCard } from './plan-card';
+import { LoadFailure } from '../../components/load-failure';
+import { allPlansSelection } from '../../storage/mini-plans';
+import { tables } from '../../storage/tables';
+import { useLoadedRecord, usePagedRecordIds } from '../../storage/use-records';
+import { Button } from '../../ui/button';
+import { EmptyState } from '../../ui/empty-state';
+import { Header } from '../../ui/header';
+import type { Action } from '../../ui/notice';
+import { FixedScreen, Screen } from '../../ui/screen';
+import { SkeletonCards } from '../../ui/skeleton';
+import { CARD_GAP, SCREEN_MARGIN } from '../../ui/tokens';
+
+const writePlanAction: Action = {
+  label: 'Write a plan',
+  icon: Plus,
+  onPress: () => router.navigate('/plan/new'),
+};
+
+const PlanRow = memo(function PlanRow({ id }: { id: string }): ReactElement {
+  const plan = useLoadedRecord(tables.miniPlans, id);
+  return <View style={styles.row}>{plan && <PlanCard plan={plan} />}</View>;
+});
+
+export function PlansScreen(): ReactElement {
+  const plans = usePagedRecordIds(tables.miniPlans, allPlansSelection);
+  const { status, data: ids, retry, loadNextPage } = plans;
+  const header = <Header title="Mini-plans" />;
+
+  if (!ids?.length) {
+    return (
+      <Screen header={header}>
+        {status === 'loading' && <SkeletonCards />}
+        {status === 'failed' && <LoadFailure onRetry={retry} />}
+        {status === 'ready' && (
+          <EmptyState
+            scene="plan"
+            title="Make it smaller"
+            message="A few small steps can make a hard thing easier to start. Write your own, or ask the AI guide."
+            action={writePlanAction}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <FixedScreen header={header} footer={<Button {...writePlanAction} />}>
+      <FlashList
+        data={ids}
+        keyExtractor={(id) => id}
+        renderItem={({ item: id }) => <PlanRow id={id} />}
+        // A plan that moves to the top must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={loadNextPage}
+      />
+    </FixedScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: CARD_GAP / 2 },
+});

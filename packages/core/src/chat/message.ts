@@ -1,0 +1,81 @@
+import { type } from 'arktype';
+
+import type { ChatReply, ChatTurn } from '../api';
+import { baseRecordSchema, generateId, isBlank, timestampSchema } from '../common';
+import { findExercise } from '../exercises';
+import { proposedPlanSchema, removeUnknownExercises } from './mini-plan';
+
+export const MAX_MESSAGE_LENGTH = 2000;
+export const MAX_CONTEXT_MESSAGES = 20;
+
+export const cardSchema = type({ type: "'exercise' | 'plan'", ref: 'string' });
+export type MessageCard = typeof cardSchema.infer;
+
+export const messageSchema = baseRecordSchema.merge({
+  conversationId: 'string',
+  createdAt: timestampSchema,
+  // Orders a conversation's messages. `createdAt` cannot, because the clock can be set back.
+  sequenceNumber: 'number.integer >= 0',
+  role: "'user' | 'assistant'",
+  text: 'string',
+  cards: cardSchema.array(),
+  'miniPlan?': proposedPlanSchema,
+  crisis: 'boolean',
+  state: "'sending' | 'sent' | 'failed'",
+});
+export type Message = typeof messageSchema.infer;
+
+/** A message before storage has appended it to its conversation. */
+export type UnsequencedMessage = Omit<Message, 'sequenceNumber'>;
+
+/** The device's own answer to "Breathe with me". Its exercise is free. */
+export const breathingReply: ChatReply = {
+  crisis: false,
+  reply: 'Let’s slow things down together. Get comfortable, and start whenever you’re ready.',
+  cards: [{ type: 'exercise', ref: 'anx-box-breath' }],
+};
+
+export function createUserMessage(
+  { conversationId, text, crisis }: Pick<Message, 'conversationId' | 'text' | 'crisis'>,
+  now: Date,
+): UnsequencedMessage {
+  return {
+    id: generateId(),
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    conversationId,
+    role: 'user',
+    text: text.trim(),
+    cards: [],
+    crisis,
+    state: 'sending',
+  };
+}
+
+/** Drops references to exercises that this version lacks. The reply inherits a crisis flag. */
+export function createReplyMessage(
+  userMessage: UnsequencedMessage,
+  { reply, crisis, cards, miniPlan }: ChatReply,
+  now: Date,
+): UnsequencedMessage {
+  return {
+    id: generateId(),
+    createdAt: now.toISOString(),
+    updatedAt: now.toISOString(),
+    conversationId: userMessage.conversationId,
+    role: 'assistant',
+    text: reply.trim(),
+    cards: cards.filter((card) => (card.type === 'plan' ? miniPlan : findExercise(card.ref))),
+    ...(miniPlan && { miniPlan: removeUnknownExercises(miniPlan) }),
+    crisis: crisis || userMessage.crisis,
+    state: 'sent',
+  };
+}
+
+/** The server refuses a request with a blank or over-long turn, even one that it wrote itself. */
+export function createChatTurns(messages: readonly UnsequencedMessage[]): ChatTurn[] {
+  return messages
+    .filter(({ text }) => !isBlank(text))
+    .slice(-MAX_CONTEXT_MESSAGES)
+    .map(({ role, text }) => ({ role, content: text.trim().slice(0, MAX_MESSAGE_LENGTH) }));
+}
