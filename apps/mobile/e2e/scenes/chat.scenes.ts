@@ -1,0 +1,181 @@
+import {
+  buildConversation,
+  buildEntitlement,
+  buildMessage,
+  TEST_NOW,
+} from '@cbt/core/test/builders';
+import { expect, type Page } from '@playwright/test';
+import { subHours } from 'date-fns/subHours';
+
+import { defineScenes } from '../support/define-scenes';
+import { pressButton, waitForText } from '../support/open-app';
+
+const conversation = buildConversation();
+
+function buildMessages(overrides) {
+  return overrides.map((fields, sequenceNumber) =>
+    buildMessage({
+      conversationId: conversation.id,
+      sequenceNumber,
+      role: sequenceNumber % 2 === 0 ? 'user' : 'assistant',
+      ...fields,
+    }),
+  );
+}
+
+const messages = buildMessages([
+  { text: 'I have to present tomorrow and I keep picturing going blank.' },
+  {
+    text: 'That sounds tiring to carry all evening. Let’s settle your body first, then make tomorrow a little smaller.',
+    cards: [{ type: 'exercise', ref: 'anx-box-breath' }],
+  },
+]);
+
+const chatOptions = {
+  url: `/chat/${conversation.id}`,
+  settings: { aiConsent: true },
+  records: { conversations: [conversation], messages },
+};
+
+const conversations = [
+  { title: 'My presentation' },
+  { title: 'I can’t switch off after work', unsentText: 'It happened again last night when I' },
+  { title: 'My sister hasn’t answered for three days and I keep…' },
+  { title: 'Untangle a thought' },
+  { title: 'Sunday evenings' },
+  { title: 'Moving house' },
+].map((fields, index) =>
+  buildConversation({ ...fields, updatedAt: subHours(TEST_NOW, index ** 3 * 13).toISOString() }),
+);
+
+function enterMessage(page: Page, text: string) {
+  return page.getByRole('textbox', { name: 'Message' }).fill(text);
+}
+
+async function sendMessage(page: Page, text: string) {
+  await enterMessage(page, text);
+  await pressButton(page, 'Send');
+}
+
+defineScenes('chat first use', { url: '/ai' }, async (page, recordScene) => {
+  await waitForText(page, 'Talk it through');
+  await recordScene('chat-list-empty');
+  await pressButton(page, 'New conversation');
+  await waitForText(page, 'Start wherever you are');
+  await recordScene('chat-new');
+  await page.evaluate(() => fakes.isOnline.setValue(false));
+  await recordScene('chat-new-offline');
+  await pressButton(page, 'Breathe with me');
+  await waitForText(page, 'Box breathing');
+  await recordScene('chat-breathing-offline');
+});
+
+defineScenes('chat list', { url: '/ai', records: { conversations } }, async (page, recordScene) => {
+  await waitForText(page, 'My presentation');
+  await recordScene('chat-list');
+  await pressButton(page, 'Options for My presentation');
+  await recordScene('chat-list-options');
+  await pressButton(page, 'Rename');
+  await recordScene('chat-list-rename');
+  await pressButton(page, 'Close');
+  const { y } = await page.getByText('My presentation').boundingBox();
+  await page.mouse.move(280, y);
+  await page.mouse.down();
+  await page.mouse.move(100, y, { steps: 12 });
+  await page.mouse.up();
+  await recordScene('chat-list-swiped');
+  await page.getByText('Delete', { exact: true }).first().click();
+  await waitForText(page, 'Delete this conversation?');
+  await recordScene('chat-list-delete');
+});
+
+defineScenes('chat replies', chatOptions, async (page, recordScene) => {
+  await pressButton(page, 'Make a mini-plan');
+  await expect(page.getByRole('button', { name: 'Save plan' })).toBeInViewport({ ratio: 1 });
+  await recordScene('chat-cards');
+  await page.getByRole('button', { name: 'Options for this reply' }).last().click();
+  await recordScene('chat-reply-options');
+  await pressButton(page, 'Report');
+  await page.getByRole('radio', { name: 'Not helpful' }).click();
+  await recordScene('chat-report');
+  await pressButton(page, 'Close');
+  await page.evaluate(() => {
+    fakes.aiClient.chat = (_messages, { onText }) =>
+      new Promise(() => onText('That is a lot to picture at once.'));
+  });
+  await sendMessage(page, 'Everyone stares and I have to leave the room.');
+  await expect(page.getByRole('progressbar', { name: 'The AI guide is writing' })).toBeInViewport();
+  await recordScene('chat-streaming');
+});
+
+defineScenes('chat failures', chatOptions, async (page, recordScene) => {
+  await waitForText(page, 'Box breathing');
+  await page.evaluate(() => (fakes.aiClient.failure = 'timeout'));
+  await sendMessage(page, 'Everyone stares and I have to leave the room.');
+  await waitForText(page, 'Not sent');
+  await recordScene('chat-timeout');
+  await expect(page.getByText('That took too long')).toBeHidden();
+  await page.evaluate(() => fakes.isOnline.setValue(false));
+  await recordScene('chat-offline');
+  await enterMessage(page, 'I don’t want to be here any more');
+  await pressButton(page, 'Close');
+  await recordScene('chat-offline-crisis');
+  await page.evaluate(() => {
+    fakes.isOnline.setValue(true);
+    fakes.aiClient.failure = undefined;
+  });
+  await pressButton(page, 'Send');
+  await waitForText(page, '2 free messages left today');
+  await recordScene('chat-crisis-reply');
+  await enterMessage(page, 'And then there is everything else. '.repeat(60));
+  await recordScene('chat-too-long');
+  await sendMessage(page, 'My sister is on her way.');
+  await waitForText(page, 'That sounds tiring to carry.');
+  await page.evaluate(() => (fakes.databaseFile.faults.write = 'fail'));
+  await waitForText(page, 'Save reply');
+  await recordScene('chat-reply-unsaved');
+});
+
+defineScenes(
+  'chat long conversation',
+  {
+    ...chatOptions,
+    records: {
+      conversations: [conversation],
+      entitlements: [buildEntitlement()],
+      messages: buildMessages(
+        Array.from({ length: 100 }, (_, index) => ({
+          text: `${'It keeps coming back to the same worry. '.repeat(index % 5)}Message ${index}.`,
+        })),
+      ),
+    },
+  },
+  async (page, recordScene) => {
+    await expect(page.getByText('Message 99.')).toBeInViewport({ ratio: 1 });
+    await recordScene('chat-long');
+    await page.mouse.move(200, 300);
+    await expect(async () => {
+      await page.mouse.wheel(0, -1500);
+      await expect(page.getByText('Message 0.')).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [100], timeout: 60_000 });
+    await pressButton(page, 'Make a mini-plan');
+    await expect(page.getByRole('button', { name: 'Save plan' })).toBeInViewport({ ratio: 1 });
+  },
+);
+
+defineScenes('chat load states', { url: '/chat/unknown' }, async (page, recordScene) => {
+  await waitForText(page, 'This conversation isn’t here');
+  await recordScene('chat-missing');
+  await page.evaluate(() => (fakes.databaseFile.faults.read = 'fail'));
+  await pressButton(page, 'New conversation');
+  await waitForText(page, 'This didn’t load');
+  await recordScene('chat-load-failure');
+});
+
+defineScenes('chat loading', { ...chatOptions, url: '/ai' }, async (page, recordScene) => {
+  await waitForText(page, 'My presentation');
+  await page.evaluate(() => (fakes.databaseFile.faults.read = 'hang'));
+  await pressButton(page, /^My presentation/);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await recordScene('chat-loading');
+});
