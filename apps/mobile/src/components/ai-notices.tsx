@@ -29,12 +29,12 @@ export function AiStandingLabel(): ReactElement {
   );
 }
 
-export function OfflineNotice(): ReactElement {
+export function OfflineNotice({ isCompact }: { isCompact?: boolean }): ReactElement {
   return (
     <Notice
       icon={WifiOff}
       title="You’re offline"
-      message="Exercises, your journal and panic help still work."
+      message={isCompact ? undefined : 'Exercises, your journal and panic help still work.'}
     />
   );
 }
