@@ -34,7 +34,7 @@ export function OnboardingScreen(): ReactElement {
     return <SafetyStep onBack={showPreviousStep} onContinue={() => setStepIndex(stepIndex + 1)} />;
   return (
     <SetupStep
-      title="What would help most?"
+      title="What would help&nbsp;most?"
       action={{ label: 'Continue', onPress: finishOnboarding }}
       onBack={showPreviousStep}
     >

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { exerciseCatalogue } from '@cbt/core';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { tables } from '../../../src/storage/tables';
 import { applyChange, pressButton, pressControl } from '../../support/interactions';
@@ -23,6 +24,31 @@ function scrollPager(pageOffset: number) {
   };
   fireEvent.scroll(screen.getByRole('header'), { nativeEvent });
 }
+
+describe('acceptance check 1: a fresh install with two focus areas', () => {
+  beforeEach(async () => {
+    await renderOnboarding(FOCUS_STEP_INDEX);
+    await pressControl('checkbox', /Adapting to change/);
+    await pressControl('checkbox', /Mindfulness/);
+    await pressButton('Continue');
+  });
+
+  it('recommends exercises from those two categories on Home', () => {
+    const recommendations = within(screen.getByLabelText('Recommended exercises'));
+
+    const categories = exerciseCatalogue
+      .filter(({ title }) => recommendations.queryByText(title))
+      .map(({ category }) => category);
+
+    expect(new Set(categories)).toEqual(new Set(['change', 'mindfulness']));
+  });
+
+  it('shows the journal’s empty state', async () => {
+    await pressControl('tab', 'Journal');
+
+    expect(screen.getByRole('button', { name: 'Write first entry' })).toBeOnTheScreen();
+  });
+});
 
 describe('onboarding', () => {
   it.each([0, 1, 2, 3, 4])('opens Panic help from step %i', async (stepIndex) => {
