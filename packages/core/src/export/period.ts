@@ -1,12 +1,7 @@
 import { format } from 'date-fns/format';
 
 import { parseLocalDate, type LocalDate } from '../common';
-
-/** Both dates are included. */
-export interface Period {
-  startDate: LocalDate;
-  endDate: LocalDate;
-}
+import type { Period } from '../progress';
 
 export function formatFullDate(localDate: LocalDate): string {
   return format(parseLocalDate(localDate), 'd MMMM yyyy');
