@@ -1,3 +1,4 @@
+import { createSampleSeed } from './sample-data';
 import type { Seed } from './seed-records';
 
 export interface DevOptions {
@@ -13,5 +14,6 @@ export function readDevOptions(hostname: string): DevOptions {
   const serverPort = process.env.EXPO_PUBLIC_DEV_SERVER_PORT;
   return {
     serverUrl: serverPort ? `http://${hostname}:${serverPort}` : undefined,
+    seed: process.env.EXPO_PUBLIC_SAMPLE_DATA ? createSampleSeed(new Date()) : undefined,
   };
 }
