@@ -70,7 +70,7 @@ export function TimedStepPage({
               <CountdownStatus countdown={countdown} />
             </Column>
           )}
-        </StepInstruction>{' '}
+        </StepInstruction>
       </Column>
     </PlayerFrame>
   );
