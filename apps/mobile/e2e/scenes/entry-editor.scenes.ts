@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 import { defineScenes } from '../support/define-scenes';
 import { longEntry, shortEntry } from '../support/journal-samples';
 import { pressButton, setSlider, waitForText } from '../support/open-app';
@@ -7,7 +9,9 @@ defineScenes('entry-editor: new entry', { url: '/entry/new' }, async (page, reco
   await recordScene('entry-editor-empty');
   await pressButton(page, 'Analyse with AI');
   await recordScene('entry-editor-invalid');
-  await page.getByLabel('What happened?').fill('My manager moved our one-to-one without saying why.');
+  await page
+    .getByLabel('What happened?')
+    .fill('My manager moved our one-to-one without saying why.');
   await page.getByLabel('What went through your mind?').fill('They think I can’t do this job.');
   await page.getByRole('checkbox', { name: 'Anxious' }).click();
   await setSlider(page, 'Anxious', 80);
@@ -55,8 +59,10 @@ defineScenes(
   'entry-editor: longest text',
   { url: '/entry/long/edit', records: { entries: [longEntry] } },
   async (page, recordScene) => {
-    await page.getByLabel('What happened?').fill(longEntry.situation.repeat(2));
+    await page.getByLabel('What did your body do?').fill(longEntry.situation.repeat(2));
+    await pressButton(page, 'Next');
     await pressButton(page, 'Save');
+    await expect(page.getByText(/characters too long/).first()).toBeInViewport();
     await recordScene('entry-editor-over-limit');
     await pressButton(page, 'Next');
     await recordScene('entry-editor-long-thought');

@@ -1,5 +1,11 @@
 import { defineScenes } from '../support/define-scenes';
-import { buildDraft, fullEntry, longEntry, olderEntries, shortEntry } from '../support/journal-samples';
+import {
+  buildDraft,
+  fullEntry,
+  longEntry,
+  olderEntries,
+  shortEntry,
+} from '../support/journal-samples';
 import { pressButton, waitForText } from '../support/open-app';
 
 const records = { entries: [fullEntry, shortEntry, ...olderEntries, buildDraft()] };
@@ -33,6 +39,22 @@ defineScenes('journal: failed', { url: '/settings', records }, async (page, reco
   await waitForText(page, 'This didn’t load');
   await recordScene('journal-failed');
 });
+
+defineScenes(
+  'journal: unreadable record',
+  { url: '/settings', records },
+  async (page, recordScene) => {
+    const journalTab = page.getByRole('tab', { name: 'Journal' });
+    await journalTab.waitFor();
+    await page.evaluate(async () => {
+      const connection = await fakes.databaseFile.open();
+      await connection.execute("UPDATE entries SET json = '{' WHERE id = 'short'");
+    });
+    await journalTab.click();
+    await waitForText(page, '1 record couldn’t be read');
+    await recordScene('journal-unreadable');
+  },
+);
 
 defineScenes('journal: loading', { url: '/settings', records }, async (page, recordScene) => {
   const journalTab = page.getByRole('tab', { name: 'Journal' });

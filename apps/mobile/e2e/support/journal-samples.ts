@@ -30,17 +30,22 @@ export const longEntry = buildEntry({
   id: 'long',
   situation: 'The meeting ran on and nobody asked what I thought. '.repeat(76),
   automaticThoughts: 'I should have said something, and now it is too late. '.repeat(74),
-  emotions: ['homesick for somewhere i have never been', 'overwhelmed', 'angry', 'calm', 'numb'].map(
-    (name) => ({ name, before: 100, after: 100 }),
-  ),
+  emotions: [
+    'homesick for somewhere i have never been',
+    'overwhelmed',
+    'angry',
+    'calm',
+    'numb',
+  ].map((name) => ({ name, before: 100, after: 100 })),
 });
 
-export const olderEntries = [new Date(2027, 0, 2, 17, 5), new Date(2026, 11, 14, 9, 30)].map((date) =>
-  buildDatedEntry(date, {
-    situation: 'Came back to 140 unread emails.',
-    automaticThoughts: 'I’ll never catch up.',
-    emotions: [{ name: 'overwhelmed', before: 85 }],
-  }),
+export const olderEntries = [new Date(2027, 0, 2, 17, 5), new Date(2026, 11, 14, 9, 30)].map(
+  (date) =>
+    buildDatedEntry(date, {
+      situation: 'Came back to 140 unread emails.',
+      automaticThoughts: 'I’ll never catch up.',
+      emotions: [{ name: 'overwhelmed', before: 85 }],
+    }),
 );
 
 export function buildDraft(situation = 'Couldn’t sleep before the presentation') {

@@ -4,12 +4,12 @@ import {
   conversationSchema,
   crisisContactSchema,
   entitlementSchema,
-  entryTextFields,
   favouriteSchema,
   getConversationTime,
   isDraftConversation,
   isPlanFinished,
   journalEntrySchema,
+  listEntryTexts,
   messageSchema,
   miniPlanSchema,
   normaliseSearchText,
@@ -50,10 +50,8 @@ function defineTable<Item extends BaseRecord>(
 }
 
 function buildSearchText(entry: JournalEntry): string {
-  const fieldTexts = entryTextFields.map((field) => entry[field]);
-  const emotionNames = entry.emotions.map((emotion) => emotion.name);
   // SQLite drivers end a bound string at its first NUL character.
-  return normaliseSearchText([...fieldTexts, ...emotionNames].join('\n')).replaceAll('\0', ' ');
+  return normaliseSearchText(listEntryTexts(entry).join('\n')).replaceAll('\0', ' ');
 }
 
 export const tables = {

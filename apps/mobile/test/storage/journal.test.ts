@@ -2,8 +2,16 @@ import { buildAnalysis, buildEntry, TEST_NOW } from '@cbt/core/test/builders';
 import fc from 'fast-check';
 
 import { deleteAnalyses, savePendingAnalysis } from '../../src/storage/analyses';
-import { autosaveJournalEntry, deleteJournalEntry, saveJournalEntry } from '../../src/storage/journal';
-import { allEmotionNamesQuery, selectEntries, type EntryFilter } from '../../src/storage/journal-queries';
+import {
+  autosaveJournalEntry,
+  deleteJournalEntry,
+  saveJournalEntry,
+} from '../../src/storage/journal';
+import {
+  allEmotionNamesQuery,
+  selectEntries,
+  type EntryFilter,
+} from '../../src/storage/journal-queries';
 import { tables } from '../../src/storage/tables';
 import { openTestStorage } from '../support/open-test-storage';
 
@@ -11,11 +19,15 @@ const entry = buildEntry({ id: 'entry' });
 
 describe('journal writes', () => {
   it('keeps an analysisId that arrived after the working copy was made', async () => {
-    const { storage } = await openTestStorage({ records: { entries: [{ ...entry, analysisId: 'new' }] } });
+    const { storage } = await openTestStorage({
+      records: { entries: [{ ...entry, analysisId: 'new' }] },
+    });
 
     await saveJournalEntry(storage, { ...entry, situation: 'Edited' });
 
-    expect(await storage.readRecords(tables.entries)).toMatchObject([{ situation: 'Edited', analysisId: 'new' }]);
+    expect(await storage.readRecords(tables.entries)).toMatchObject([
+      { situation: 'Edited', analysisId: 'new' },
+    ]);
   });
 
   it('does not restore the analysisId of a deleted analysis', async () => {
@@ -56,7 +68,11 @@ describe('journal writes', () => {
 
   it.each(['workingCopies', 'analyses'])('deletes an entry’s %s with it', async (tableKey) => {
     const { storage } = await openTestStorage({
-      records: { entries: [entry], workingCopies: [entry], analyses: [buildAnalysis({ entryId: entry.id })] },
+      records: {
+        entries: [entry],
+        workingCopies: [entry],
+        analyses: [buildAnalysis({ entryId: entry.id })],
+      },
     });
 
     await deleteJournalEntry(storage, entry.id);
@@ -66,7 +82,8 @@ describe('journal writes', () => {
 
   it('refuses a second pending analysis for one entry', async () => {
     const { storage } = await openTestStorage({ records: { entries: [entry] } });
-    const savePending = () => savePendingAnalysis(storage, buildAnalysis({ entryId: entry.id, state: 'pending' }));
+    const savePending = () =>
+      savePendingAnalysis(storage, buildAnalysis({ entryId: entry.id, state: 'pending' }));
 
     expect(await Promise.all([savePending(), savePending()])).toEqual([true, false]);
   });
@@ -80,7 +97,10 @@ describe('journal queries', () => {
       localDate: '2022-01-08',
       situation: 'Met Zoë at the CAFÉ',
       automaticThoughts: 'I’m 100% sure',
-      emotions: [{ name: 'sad', before: 50 }, { name: 'anxious', before: 20 }],
+      emotions: [
+        { name: 'sad', before: 50 },
+        { name: 'anxious', before: 20 },
+      ],
     }),
     buildEntry({ id: 'draft', status: 'draft', emotions: [{ name: 'numb', before: 5 }] }),
   ];

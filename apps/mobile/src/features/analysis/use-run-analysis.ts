@@ -10,6 +10,7 @@ import { getSettings } from '../../storage/settings';
 import { StorageClosedError } from '../../storage/storage';
 import { useStorage } from '../../storage/storage-provider';
 import { showToast } from '../../ui/toast';
+import { useOpenCrisisSheet } from '../crisis/crisis-sheet-provider';
 import { useEntitlementCache } from '../subscription/entitlement-provider';
 
 /**
@@ -21,6 +22,7 @@ export function useRunAnalysis(): (analysis: Analysis) => Promise<void> {
   const { aiClient, clock, accessibility } = useServices();
   const quota = useAiQuota('analysis');
   const entitlementCache = useEntitlementCache();
+  const openCrisisSheet = useOpenCrisisSheet();
 
   /** `onSaved` is not called if the analysis or its entry was deleted during the request. */
   async function saveOutcome(outcome: Analysis, onSaved: () => void): Promise<void> {
@@ -45,9 +47,11 @@ export function useRunAnalysis(): (analysis: Analysis) => Promise<void> {
       const result = await aiClient.analyse(analysis.analysedFields, { anonId });
       quota.recordUsage();
       const crisis = analysis.crisis || result.crisis;
-      await saveOutcome({ ...analysis, ...result, crisis, state: 'done' }, () =>
-        accessibility.announceText('Your analysis is ready'),
-      );
+      await saveOutcome({ ...analysis, ...result, crisis, state: 'done' }, () => {
+        accessibility.announceText('Your analysis is ready');
+        // A pending analysis is flagged by the local guard, which has already offered help.
+        if (result.crisis && !analysis.crisis) openCrisisSheet();
+      });
     } catch (error) {
       const failure = getRequestFailure(error);
       if (failure === 'quota-exceeded') {

@@ -2,6 +2,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
@@ -21,9 +22,10 @@ const MIN_WIDTH_FOR_FULL_LABEL = 375;
 export function EditorFooter({ onDelete, onAnalyse, mainAction }: EditorFooterProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <>
-      <AnalysisAvailability />
+      {!isKeyboardVisible && <AnalysisAvailability />}
       <Row gap="sm">
         <IconButton icon={Trash} label="Delete entry" size={BUTTON_HEIGHT} onPress={onDelete} />
         <Button

@@ -7,11 +7,12 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/button';
 import { TouchableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
-import { Column, layoutStyles } from '../../ui/layout';
+import { Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 
 const COLLAPSED_DRAFT_COUNT = 2;
+const textProps = { color: 'amber', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
 
 function DraftRow({ draft }: { draft: JournalEntry }): ReactElement {
   const excerpt = listEntryTexts(draft).find((text) => !isBlank(text)) ?? 'Just started';
@@ -23,19 +24,15 @@ function DraftRow({ draft }: { draft: JournalEntry }): ReactElement {
       style={styles.row}
     >
       <Icon icon={PenLine} color="amber" />
-      <Text
-        variant="caption"
-        color="amber"
-        numberOfLines={1}
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        style={layoutStyles.fill}
-      >
-        <Text variant="captionStrong" color="amber">
+      <Row fill gap="xs">
+        <Text variant="captionStrong" {...textProps}>
           Draft
         </Text>
-        {` · ${excerpt.trim()}`}
-      </Text>
-      <Text variant="captionStrong" color="amber" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="caption" numberOfLines={1} style={layoutStyles.fill} {...textProps}>
+          {`· ${excerpt.trim()}`}
+        </Text>
+      </Row>
+      <Text variant="captionStrong" {...textProps}>
         Continue
       </Text>
     </TouchableCard>

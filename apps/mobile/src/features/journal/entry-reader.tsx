@@ -27,6 +27,7 @@ import { Illustration } from '../../ui/illustrations/illustration';
 import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
 import { AnalysisAvailability } from '../analysis/analysis-availability';
@@ -60,8 +61,6 @@ export function EntryReader({ entry }: { entry: JournalEntry }): ReactElement {
 
   const header = (
     <Header
-      title={formatRecordTime(entry.createdAt, today, entry.localDate)}
-      titleAlign="left"
       actions={
         <>
           <IconButton
@@ -91,6 +90,9 @@ export function EntryReader({ entry }: { entry: JournalEntry }): ReactElement {
 
   return (
     <Screen header={header} footer={footer}>
+      <Text variant="bodyStrong" accessibilityRole="header">
+        {formatRecordTime(entry.createdAt, today, entry.localDate)}
+      </Text>
       {hasUnsavedEdits && (
         <Notice
           tone="amber"

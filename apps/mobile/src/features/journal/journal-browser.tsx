@@ -3,57 +3,60 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
-import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DraftList } from './draft-list';
 import { EmotionFilter } from './emotion-filter';
 import { EntryList } from './entry-list';
 import { JournalNotices } from './journal-notices';
-import { useDebouncedValue } from './use-debounced-value';
+import { useJournalFilter } from './use-journal-filter';
 import { TabHeader } from '../../components/tab-header';
-import { selectEntries } from '../../storage/journal-queries';
 import { tables } from '../../storage/tables';
 import { useRecords } from '../../storage/use-records';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
-import { Column } from '../../ui/layout';
+import { Column, Row } from '../../ui/layout';
 import { FixedScreen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { BUTTON_HEIGHT, SCREEN_MARGIN, spacing } from '../../ui/tokens';
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../ui/tokens';
 
-export const SEARCH_DELAY_MS = 200;
+// The width at which Search and Export fit between the title and Panic help.
+const MIN_WIDTH_FOR_HEADER_ACTIONS = 300 + 2 * MIN_TOUCH_SIZE;
 
 /** The Journal tab once it has an entry or a draft. */
 export function JournalBrowser(): ReactElement {
+  const filter = useJournalFilter();
+  const { data: drafts = [] } = useRecords(tables.entries, filter.selections.drafts);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [typedText, setTypedText] = useState('');
-  const [emotionName, setEmotionName] = useState<string>();
-  const searchText = useDebouncedValue(typedText, SEARCH_DELAY_MS);
-  const selections = useMemo(
-    () => ({
-      saved: selectEntries('saved', { searchText, emotionName }),
-      drafts: selectEntries('draft', { searchText, emotionName }),
-    }),
-    [searchText, emotionName],
-  );
-  const { data: drafts = [] } = useRecords(tables.entries, selections.drafts);
-  const isFiltered = searchText !== '' || emotionName !== undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / Math.max(1, fontScale) < MIN_WIDTH_FOR_HEADER_ACTIONS;
 
   function toggleSearch(): void {
     setIsSearchOpen(!isSearchOpen);
-    setTypedText('');
+    filter.setTypedText('');
   }
 
-  function clearFilters(): void {
-    setIsSearchOpen(false);
-    setTypedText('');
-    setEmotionName(undefined);
+  function startEntry(): void {
+    // An active filter could hide the new entry once it is saved.
+    filter.clearFilter();
+    router.navigate('/entry/new');
   }
 
-  const header = (
-    <Column style={isSearchOpen && styles.searchHeader}>
+  const searchField = (
+    <SearchField
+      autoFocus={!isNarrow}
+      label="Search entries"
+      value={filter.typedText}
+      onChangeText={filter.setTypedText}
+    />
+  );
+  const exportButton = (
+    <IconButton icon={Share} label="Export journal" onPress={() => router.navigate('/export')} />
+  );
+  const wideHeader = (
+    <>
       <TabHeader
         title="Journal"
         actions={
@@ -63,22 +66,24 @@ export function JournalBrowser(): ReactElement {
               label={isSearchOpen ? 'Close search' : 'Search'}
               onPress={toggleSearch}
             />
-            <IconButton
-              icon={Share}
-              label="Export journal"
-              onPress={() => router.navigate('/export')}
-            />
+            {exportButton}
           </>
         }
       />
-      {isSearchOpen && (
-        <SearchField
-          autoFocus
-          label="Search your journal"
-          value={typedText}
-          onChangeText={setTypedText}
-        />
+      {isSearchOpen && <Column style={styles.bar}>{searchField}</Column>}
+    </>
+  );
+  const listHeader = (
+    <Column gap="md" style={styles.bar}>
+      <JournalNotices />
+      {isNarrow && (
+        <Row gap="sm">
+          <Column fill>{searchField}</Column>
+          {exportButton}
+        </Row>
       )}
+      <EmotionFilter value={filter.emotionName} onChange={filter.setEmotionName} />
+      {drafts.length > 0 && <DraftList drafts={drafts} />}
     </Column>
   );
   const noResults = (
@@ -86,39 +91,27 @@ export function JournalBrowser(): ReactElement {
       scene="search"
       title="Nothing matches"
       message="Try another word or a different emotion."
-      action={{ label: 'Show all entries', onPress: clearFilters }}
+      action={{ label: 'Show all entries', onPress: filter.clearFilter }}
     />
   );
 
   return (
-    <FixedScreen header={header}>
+    <FixedScreen header={isNarrow ? <TabHeader title="Journal" /> : wideHeader}>
       <EntryList
-        selection={selections.saved}
-        header={
-          <Column gap="md" style={styles.listHeader}>
-            <JournalNotices />
-            <EmotionFilter value={emotionName} onChange={setEmotionName} />
-            {drafts.length > 0 && <DraftList drafts={drafts} />}
-          </Column>
-        }
-        emptyState={isFiltered && drafts.length === 0 ? noResults : null}
-        bottomPadding={isSearchOpen ? 0 : BUTTON_HEIGHT + spacing.xl}
+        selection={filter.selections.saved}
+        header={listHeader}
+        emptyState={filter.isActive && drafts.length === 0 ? noResults : null}
+        bottomPadding={BUTTON_HEIGHT + spacing.xl}
       />
-      {!isSearchOpen && (
-        <Button
-          label="New entry"
-          icon={Plus}
-          onPress={() => router.navigate('/entry/new')}
-          style={styles.floatingButton}
-        />
+      {filter.typedText === '' && (
+        <Button label="New entry" icon={Plus} onPress={startEntry} style={styles.floatingButton} />
       )}
     </FixedScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  searchHeader: { paddingBottom: spacing.sm },
-  listHeader: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  bar: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   floatingButton: {
     position: 'absolute',
     right: SCREEN_MARGIN,

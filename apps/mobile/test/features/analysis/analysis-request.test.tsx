@@ -184,7 +184,9 @@ describe('free analysis quota', () => {
 
     await runAnalysis();
 
-    expect(await app.readRecords(tables.settings)).toMatchObject([{ analysisCountThisWeek: expectedCount }]);
+    expect(await app.readRecords(tables.settings)).toMatchObject([
+      { analysisCountThisWeek: expectedCount },
+    ]);
   });
 
   it('opens the Paywall once used', async () => {
@@ -208,7 +210,10 @@ describe('free analysis quota', () => {
   });
 
   it('does not limit a subscriber', async () => {
-    const { fakes } = await renderEntry({ settings, records: { entitlements: [buildEntitlement()] } });
+    const { fakes } = await renderEntry({
+      settings,
+      records: { entitlements: [buildEntitlement()] },
+    });
 
     await runAnalysis();
 
@@ -260,6 +265,17 @@ describe('analysing a crisis text', () => {
     await pressButton(ANALYSE);
 
     expect(screen.getByRole('button', { name: AGREE })).toBeOnTheScreen();
+  });
+
+  it('opens the Crisis sheet if only the model flags it, even after the user leaves', async () => {
+    const { aiClient } = (await renderEntry()).fakes;
+    aiClient.analysisResult = { ...aiClient.analysisResult, crisis: true };
+    await pressButton(ANALYSE);
+
+    await pressButton('Back');
+    await advanceTime(REQUEST_DELAY_MS);
+
+    expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
   });
 
   it('flags the analysis even if the model does not', async () => {

@@ -30,7 +30,7 @@ async function pressMenuItem(name: string) {
 }
 
 describe('acceptance check 6: analysing a valid entry', () => {
-  const exerciseIds = ['anx-box-breath', 'anx-drop-anchor'];
+  const exerciseIds = ['anx-box-breath', 'anx-leaves-on-a-stream'];
 
   async function analyseNewEntry() {
     const app = await renderApp({ url: '/entry/new', settings: { aiConsent: true } });

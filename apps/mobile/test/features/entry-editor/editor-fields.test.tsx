@@ -3,7 +3,14 @@ import { screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS } from '../../../src/storage/autosaver';
 import { tables } from '../../../src/storage/tables';
-import { advanceTime, applyChange, enterText, pressButton, pressControl, setSlider } from '../../support/interactions';
+import {
+  advanceTime,
+  applyChange,
+  enterText,
+  pressButton,
+  pressControl,
+  setSlider,
+} from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 function renderEditor(overrides = {}) {
@@ -24,7 +31,9 @@ describe('editor fields', () => {
     await enterText(question, 'An answer');
     await pressButton('Save');
 
-    expect(await app.readRecords(tables.entries)).toMatchObject([{ [field]: 'An answer', status: 'saved' }]);
+    expect(await app.readRecords(tables.entries)).toMatchObject([
+      { [field]: 'An answer', status: 'saved' },
+    ]);
   });
 
   it('saves an emotion from a family', async () => {
@@ -35,7 +44,9 @@ describe('editor fields', () => {
     await pressButton('Done');
     await pressButton('Save');
 
-    expect(await app.readRecords(tables.entries)).toMatchObject([{ emotions: [{ name: 'lonely' }] }]);
+    expect(await app.readRecords(tables.entries)).toMatchObject([
+      { emotions: [{ name: 'lonely' }] },
+    ]);
   });
 
   it('saves the user’s own emotion', async () => {
@@ -46,7 +57,9 @@ describe('editor fields', () => {
     await pressButton('Done');
     await pressButton('Save');
 
-    expect(await app.readRecords(tables.entries)).toMatchObject([{ emotions: [{ name: 'homesick' }] }]);
+    expect(await app.readRecords(tables.entries)).toMatchObject([
+      { emotions: [{ name: 'homesick' }] },
+    ]);
   });
 
   it('saves a thinking pattern', async () => {
@@ -68,7 +81,9 @@ describe('editor fields', () => {
     await setSlider('Anxious', 0);
     await pressButton('Finish');
 
-    expect(await app.readRecords(tables.entries)).toMatchObject([{ emotions: [{ before: 80, after: 0 }] }]);
+    expect(await app.readRecords(tables.entries)).toMatchObject([
+      { emotions: [{ before: 80, after: 0 }] },
+    ]);
   });
 
   it('saves an earlier date', async () => {
@@ -174,7 +189,9 @@ describe('acceptance check 5: an entry without automatic thoughts', () => {
 
       await pressButton('Analyse with AI');
 
-      expect(screen.getByText('To analyse this entry, add what went through your mind.')).toBeOnTheScreen();
+      expect(
+        screen.getByText('To analyse this entry, add what went through your mind.'),
+      ).toBeOnTheScreen();
       expect(fakes.aiClient.analysisRequests).toEqual([]);
     },
   );

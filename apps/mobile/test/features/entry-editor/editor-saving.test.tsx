@@ -3,7 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_DELAY_MS, AUTOSAVE_RETRY_MS } from '../../../src/storage/autosaver';
 import { tables } from '../../../src/storage/tables';
-import { advanceTime, applyChange, enterText, pressButton, pressControl } from '../../support/interactions';
+import {
+  advanceTime,
+  applyChange,
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 const SITUATION = 'What happened?';
@@ -168,7 +174,9 @@ describe('a failed write', () => {
     app.faults.write = undefined;
     await advanceTime(AUTOSAVE_RETRY_MS);
 
-    expect(await app.readRecords(tables.entries)).toMatchObject([{ situation: 'Missed the train.' }]);
+    expect(await app.readRecords(tables.entries)).toMatchObject([
+      { situation: 'Missed the train.' },
+    ]);
   });
 
   it('never overwrites newer text when it is retried', async () => {
@@ -198,13 +206,16 @@ describe('crisis guard in the editor', () => {
     expect(await app.readRecords(tables.entries)).toMatchObject([{ status: 'saved' }]);
   });
 
-  it.each(['Save', 'Analyse with AI'])('offers help on %s for an invalid entry', async (buttonName) => {
-    await startEntry(CRISIS_TEXT);
+  it.each(['Save', 'Analyse with AI'])(
+    'offers help on %s for an invalid entry',
+    async (buttonName) => {
+      await startEntry(CRISIS_TEXT);
 
-    await pressButton(buttonName);
+      await pressButton(buttonName);
 
-    expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
-  });
+      expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
+    },
+  );
 
   it('offers help on leaving without blocking it', async () => {
     const app = await startEntry(CRISIS_TEXT);

@@ -2,10 +2,16 @@ import { addLocalDays } from '@cbt/core';
 import { buildEntry, TEST_TODAY } from '@cbt/core/test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { SEARCH_DELAY_MS } from '../../../src/features/journal/journal-browser';
+import { SEARCH_DELAY_MS } from '../../../src/features/journal/use-journal-filter';
 import { tables } from '../../../src/storage/tables';
 import { PAGE_SIZE } from '../../../src/storage/use-records';
-import { advanceTime, enterText, pressButton, pressControl, setSlider } from '../../support/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  setSlider,
+} from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 const workEntry = buildEntry({ id: 'work', distortions: ['mind-reading'] });
@@ -21,9 +27,17 @@ function renderJournal(entries = [workEntry, dinnerEntry], options = {}) {
   return renderApp({ url: '/journal', records: { entries }, ...options });
 }
 
+/** FlashList recycles its cells, so their `top` gives the visual order and the tree does not. */
+function getCellOffset(element) {
+  return element.props.style?.top ?? getCellOffset(element.parent);
+}
+
 /** Returns the quoted thought of each entry card, in list order. */
 function listThoughts() {
-  return screen.queryAllByText(/^“/).map((element) => element.props.children);
+  return screen
+    .queryAllByText(/^“/)
+    .sort((first, second) => getCellOffset(first) - getCellOffset(second))
+    .map((element) => element.props.children);
 }
 
 describe('acceptance check 4: a journal entry', () => {
@@ -37,7 +51,8 @@ describe('acceptance check 4: a journal entry', () => {
 
     await pressButton('Save');
 
-    expect(screen.getAllByRole('button', { name: /“/ })[0]).toHaveAccessibleName(
+    expect(listThoughts()).toEqual(['“The day is ruined.”', '“I always let people down.”']);
+    expect(screen.getByRole('button', { name: /ruined/ })).toHaveAccessibleName(
       'Today, 9:41, “The day is ruined.”, Missed the train., Anxious 80',
     );
   });
@@ -101,6 +116,20 @@ describe('journal list', () => {
     expect(headings).toEqual(['Journal', 'This week', 'January 2022']);
   });
 
+  it('shows the stored day when travel has moved the timestamp to the next day', async () => {
+    await renderJournal([buildEntry({ localDate: addLocalDays(TEST_TODAY, -1) })]);
+
+    expect(screen.getByRole('button', { name: /this job/ })).toHaveAccessibleName(/^Yesterday, “/);
+  });
+
+  it('opens the export screen', async () => {
+    const app = await renderJournal();
+
+    await pressButton('Export journal');
+
+    expect(app.getPathname()).toBe('/export');
+  });
+
   it('marks only analysed entries', async () => {
     await renderJournal([{ ...workEntry, analysisId: 'analysis' }, dinnerEntry]);
 
@@ -110,8 +139,7 @@ describe('journal list', () => {
   it('finds an entry from five years ago in any case or accent', async () => {
     await renderJournal();
 
-    await pressButton('Search');
-    await enterText('Search your journal', 'CAFE');
+    await enterText('Search entries', 'CAFE');
     await advanceTime(SEARCH_DELAY_MS);
 
     expect(listThoughts()).toEqual(['“I always let people down.”']);
@@ -119,12 +147,10 @@ describe('journal list', () => {
 
   it('shows every entry again after a search without results', async () => {
     await renderJournal();
-    await pressButton('Search');
-    await enterText('Search your journal', 'holiday');
+    await enterText('Search entries', 'holiday');
     await advanceTime(SEARCH_DELAY_MS);
 
     await pressButton('Show all entries');
-    await advanceTime(SEARCH_DELAY_MS);
 
     expect(listThoughts()).toHaveLength(2);
   });
@@ -201,7 +227,9 @@ describe('reading view', () => {
 
     await pressButton(/^Mind reading/);
 
-    expect(screen.getByText('What did they say or do, and which part did I add?')).toBeOnTheScreen();
+    expect(
+      screen.getByText('What did they say or do, and which part did I add?'),
+    ).toBeOnTheScreen();
   });
 
   it.each(['', '/edit', '/analysis'])('has a state for /entry/unknown%s', async (suffix) => {

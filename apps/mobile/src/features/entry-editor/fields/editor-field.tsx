@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { FieldId } from '../editor-parts';
 import type { EntryForm } from '../entry-form';
@@ -13,7 +13,10 @@ interface EditorFieldProps {
   fieldId: FieldId;
 }
 
-export function EditorField({ form, fieldId }: EditorFieldProps): ReactElement {
+export const EditorField = memo(function EditorField({
+  form,
+  fieldId,
+}: EditorFieldProps): ReactElement {
   switch (fieldId) {
     case 'emotions':
       return <EmotionsField form={form} />;
@@ -26,4 +29,4 @@ export function EditorField({ form, fieldId }: EditorFieldProps): ReactElement {
     default:
       return <QuestionField form={form} field={fieldId} />;
   }
-}
+});

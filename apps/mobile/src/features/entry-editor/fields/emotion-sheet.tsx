@@ -34,11 +34,12 @@ export function EmotionSheet({ emotions, onChange, onClose }: EmotionSheetProps)
   const isTooLong = typedName !== '' && !emotionNameSchema.allows(typedName);
 
   function addTypedName(): void {
-    if (typedName === '' || isTooLong) return;
+    if (typedName === '') return;
     onChange(addEmotion(emotions, typedName));
     setTypedText('');
   }
 
+  // Closing keeps even an over-long name. The form then refuses it on Save.
   function closeSheet(): void {
     addTypedName();
     onClose();
@@ -69,7 +70,7 @@ export function EmotionSheet({ emotions, onChange, onClose }: EmotionSheetProps)
           error={isTooLong ? `Keep it to ${MAX_EMOTION_NAME_LENGTH} characters.` : undefined}
           characterLimit={MAX_EMOTION_NAME_LENGTH}
           onChangeText={setTypedText}
-          onSubmitEditing={addTypedName}
+          onSubmitEditing={isTooLong ? undefined : addTypedName}
         />
       </LabelledCard>
     </Sheet>
