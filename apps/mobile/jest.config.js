@@ -25,6 +25,12 @@ function createProject(platform) {
     // The storage queue starts each operation from a microtask.
     fakeTimers: { doNotFake: ['queueMicrotask'] },
     resolver: 'react-native-worklets/jest/resolver',
+    // The sources that Metro bundles. Babel finds no worklets in this library's CommonJS build.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
