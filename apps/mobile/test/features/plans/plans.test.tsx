@@ -56,6 +56,12 @@ describe('a plan from chat (acceptance check 12)', () => {
 });
 
 describe('a saved plan', () => {
+  it('shows its next step on Home', async () => {
+    await renderApp({ records: { miniPlans: [buildMiniPlan()] } });
+
+    expect(screen.getByText('Next: Breathe for three minutes')).toBeOnTheScreen();
+  });
+
   it('marks the moment at which its last step is ticked', async () => {
     const app = await renderPlan();
 

@@ -16,6 +16,7 @@ interface ComposerNoticesProps {
 
 // Taller notices scroll, so that large text cannot push the field off a small screen.
 const MAX_HEIGHT_RATIO = 0.3;
+const MIN_HEIGHT_FOR_DETAILS = 640;
 
 export function ComposerNotices({
   isFlagged,
@@ -24,18 +25,18 @@ export function ComposerNotices({
 }: ComposerNoticesProps): ReactElement | null {
   const isOnline = useIsOnline();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_HEIGHT_RATIO;
+  const availableHeight = useWindowDimensions().height - keyboardHeight;
   if (isOnline && !isFlagged && !hasSaveFailed) return null;
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      style={[styles.scroller, { maxHeight }]}
+      style={[styles.scroller, { maxHeight: availableHeight * MAX_HEIGHT_RATIO }]}
       contentContainerStyle={styles.content}
     >
       {isFlagged && <CrisisBanner />}
       {hasSaveFailed && <SaveFailureNotice onRetry={onRetrySave} />}
-      {!isOnline && <OfflineNotice />}
+      {!isOnline && <OfflineNotice isCompact={availableHeight < MIN_HEIGHT_FOR_DETAILS} />}
     </ScrollView>
   );
 }

@@ -1,4 +1,4 @@
-import { canOpenExercise, exerciseCatalogue, normaliseSearchText, type Exercise } from '@cbt/core';
+import { canOpenExercise, searchExercises, type Exercise } from '@cbt/core';
 import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -20,9 +20,7 @@ interface ExercisePickerProps {
 export function ExercisePicker({ selectedId, onSelect }: ExercisePickerProps): ReactElement {
   const isPremium = useIsPremium();
   const [searchText, setSearchText] = useState('');
-  const matches = exerciseCatalogue.filter(({ title }) =>
-    normaliseSearchText(title).includes(normaliseSearchText(searchText)),
-  );
+  const matches = searchExercises(searchText);
   const unlockedMatches = matches.filter((exercise) => canOpenExercise(exercise, isPremium));
   const lockedMatches = matches.filter((exercise) => !canOpenExercise(exercise, isPremium));
 
