@@ -16,7 +16,7 @@ export const boxBreath: Exercise = {
   steps: [
     {
       kind: 'text',
-      title: 'Find something to lean on',
+      title: 'Lean on something',
       body: 'A chair, a wall or the floor will do. You’ll breathe round the four sides of a square. If holding feels wrong or you get light-headed, skip the holds or stop.',
     },
     {

@@ -58,7 +58,7 @@ export const lookOutwards: Exercise = {
     {
       kind: 'input',
       title: 'Give yourself something to find out',
-      body: 'For your next conversation, take a question about them. Whenever you notice you’re watching yourself, return to it.',
+      body: 'Go into your next conversation with a question about the other person. Whenever you notice you’re watching yourself, return to it.',
       answerId: 'question',
       label: 'What I’ll find out',
       placeholder: 'How Marek got into sea swimming',

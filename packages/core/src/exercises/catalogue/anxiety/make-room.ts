@@ -57,7 +57,7 @@ export const makeRoom: Exercise = {
     },
     {
       kind: 'input',
-      title: 'Where could you take it?',
+      title: 'Take it along with you',
       body: 'Suppose it stayed for the next hour and you didn’t have to get rid of it first. What would you do?',
       answerId: 'action',
       label: 'What I’ll do with it there',

@@ -37,7 +37,7 @@ export const worryTime: Exercise = {
     },
     {
       kind: 'input',
-      title: 'What gets you instead?',
+      title: 'Turn to something else',
       body: 'A mind that’s been told to wait needs something else to do. What’s in front of you?',
       answerId: 'focus',
       label: 'What I’m turning to',

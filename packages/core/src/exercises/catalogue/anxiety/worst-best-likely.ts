@@ -24,7 +24,7 @@ export const worstBestLikely: Exercise = {
     },
     {
       kind: 'input',
-      title: 'The worst',
+      title: 'Start with the worst',
       body: 'You probably know this version by heart. Get it down in a sentence or two, without adding to it.',
       quotedAnswerId: 'event',
       answerId: 'worst',
@@ -33,8 +33,8 @@ export const worstBestLikely: Exercise = {
     },
     {
       kind: 'input',
-      title: 'The best',
-      body: 'Now be just as extreme in the other direction. It’s allowed to be ridiculous.',
+      title: 'Now picture the best',
+      body: 'Be just as extreme in the other direction. It’s allowed to be ridiculous.',
       quotedAnswerId: 'event',
       answerId: 'best',
       label: 'The best',
@@ -48,7 +48,7 @@ export const worstBestLikely: Exercise = {
     },
     {
       kind: 'input',
-      title: 'The most likely',
+      title: 'What’s most likely?',
       body: 'If you had to bet a week’s money on how it goes, what would you put it on? The true answer is often a bit dull.',
       quotedAnswerId: 'event',
       answerId: 'likely',

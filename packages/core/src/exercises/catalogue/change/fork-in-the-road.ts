@@ -16,7 +16,7 @@ export const forkInTheRoad: Exercise = {
   steps: [
     {
       kind: 'input',
-      title: 'The first road',
+      title: 'Start with one road',
       body: 'Name one option. Staying as you are counts as a road.',
       answerId: 'firstOption',
       label: 'The first road',
@@ -31,7 +31,7 @@ export const forkInTheRoad: Exercise = {
     },
     {
       kind: 'input',
-      title: 'The other road',
+      title: 'Now the other one',
       body: 'Come back to the signpost, and name the alternative.',
       answerId: 'secondOption',
       label: 'The other road',

@@ -16,7 +16,7 @@ export const nameTheStory: Exercise = {
   steps: [
     {
       kind: 'timer',
-      title: 'Which one is on repeat?',
+      title: 'Which story is on repeat?',
       body: 'Listen for a well-worn theme about you, such as being left behind or having chosen wrong. Leave aside grief and real threats, which need a different sort of care.',
       seconds: 20,
     },

@@ -40,7 +40,7 @@ export const weatheredBefore: Exercise = {
     {
       kind: 'choice',
       title: 'What would you call that?',
-      body: 'Name it as you would in somebody else.',
+      body: 'Name the strength you’d see in a friend who did the same.',
       quotedAnswerId: 'methods',
       answerId: 'strength',
       label: 'A strength I’ve used',

@@ -50,7 +50,7 @@ export const yearFromNow: Exercise = {
     },
     {
       kind: 'input',
-      title: 'What does that you want to say?',
+      title: 'What would your future self say?',
       body: 'They remember this week, and they’re fond of you. What would they tell you to bother about, and what not to?',
       answerId: 'advice',
       label: 'Advice from next year',

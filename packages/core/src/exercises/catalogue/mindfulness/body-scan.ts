@@ -33,7 +33,7 @@ export const bodyScan: Exercise = {
     },
     {
       kind: 'timer',
-      title: 'Back',
+      title: 'Your back',
       body: 'Notice where your back touches what’s behind it, and where there are gaps. Climb your spine a little at a time.',
       seconds: 60,
     },

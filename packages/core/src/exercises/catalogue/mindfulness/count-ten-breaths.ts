@@ -22,7 +22,7 @@ export const countTenBreaths: Exercise = {
     {
       kind: 'timer',
       title: 'One…',
-      body: 'Breathe however you were already breathing. Touch each number lightly.',
+      body: 'Breathe however you were already breathing. Count each breath out, lightly.',
       seconds: 40,
     },
     {

@@ -45,7 +45,7 @@ export const fiveSenses: Exercise = {
     },
     {
       kind: 'choice',
-      title: 'Which one brought you closest?',
+      title: 'Which sense brought you back to now?',
       body: 'Use that sense as your short cut when you only have a few seconds.',
       answerId: 'sense',
       label: 'The sense that brings me back',

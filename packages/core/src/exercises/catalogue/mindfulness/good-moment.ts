@@ -17,7 +17,7 @@ export const goodMoment: Exercise = {
     {
       kind: 'timer',
       title: 'Look for a flicker',
-      body: 'Search since this time yesterday for a few seconds that were all right. Hot water, a dog in a coat, a seat on the train. On a bad day, “less awful” qualifies.',
+      body: 'Look back over the past day for a few seconds that were all right. Hot water, a dog in a coat, a seat on the train. On a bad day, “less awful” qualifies.',
       seconds: 30,
     },
     {

@@ -35,7 +35,7 @@ export const butToAnd: Exercise = {
     },
     {
       kind: 'text',
-      title: 'Some buts are real',
+      title: 'Some reasons are real',
       body: 'Illness, pain and true exhaustion are worth heeding. You’re the judge of which kind this is.',
     },
     {

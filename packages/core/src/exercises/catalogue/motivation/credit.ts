@@ -21,7 +21,7 @@ export const credit: Exercise = {
     },
     {
       kind: 'input',
-      title: 'Enter three things',
+      title: 'List three things',
       body: 'Washing counts. So does feeding someone, answering one message or keeping your temper.',
       answerId: 'efforts',
       label: 'What I did',
@@ -39,7 +39,7 @@ export const credit: Exercise = {
     {
       kind: 'choice',
       title: 'Catch the discount',
-      body: 'Is something already trying to strike them off the list?',
+      body: 'Is your mind already trying to strike them off the list?',
       answerId: 'discount',
       label: 'How I discount it',
       options: [

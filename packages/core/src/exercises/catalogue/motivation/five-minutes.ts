@@ -39,7 +39,7 @@ export const fiveMinutes: Exercise = {
     {
       kind: 'timer',
       title: 'Off you go',
-      body: 'Put the phone down and begin. Badly is fine.',
+      body: 'Put the phone down and begin. Doing it badly is fine.',
       quotedAnswerId: 'task',
       seconds: 300,
     },

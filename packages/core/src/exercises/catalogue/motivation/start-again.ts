@@ -39,7 +39,7 @@ export const startAgain: Exercise = {
     {
       kind: 'text',
       title: 'What you haven’t lost',
-      body: 'Every time you did it still happened. You know how it’s done, what it gives you and at least one thing that knocks it over. You knew none of that at square one.',
+      body: 'The times you did it still count. You know how it’s done, what it gives you and at least one thing that knocks it over. You knew none of that at square one.',
       quotedAnswerId: 'verdict',
     },
     {

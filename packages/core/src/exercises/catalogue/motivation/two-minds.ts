@@ -16,7 +16,7 @@ export const twoMinds: Exercise = {
   steps: [
     {
       kind: 'input',
-      title: 'What do you keep not changing?',
+      title: 'Which change are you weighing up?',
       body: 'Pick an everyday habit. For alcohol, drugs or medication, speak to a doctor first, as stopping suddenly can be unsafe.',
       answerId: 'change',
       label: 'The change I’m weighing',

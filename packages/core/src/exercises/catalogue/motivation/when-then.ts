@@ -51,7 +51,7 @@ export const whenThen: Exercise = {
       answerId: 'preparation',
       label: 'How I’ll make it easy',
       options: [
-        'Leave what I need in the way',
+        'Put what I need in plain sight',
         'Stick a note on the spot',
         'Move a distraction',
         'It’s easy enough already',

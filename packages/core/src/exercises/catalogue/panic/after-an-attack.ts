@@ -57,7 +57,7 @@ export const afterAnAttack: Exercise = {
     },
     {
       kind: 'choice',
-      title: 'How much do you want back?',
+      title: 'How much of it could you go back to?',
       body: 'You can go back to it while you still feel wobbly. If it involves driving or machinery, wait until you’re steady.',
       quotedAnswerId: 'plan',
       answerId: 'return',

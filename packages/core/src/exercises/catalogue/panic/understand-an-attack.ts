@@ -36,13 +36,13 @@ export const understandAnAttack: Exercise = {
     },
     {
       kind: 'text',
-      title: 'What your body is up to',
+      title: 'Inside your body',
       body: 'Adrenaline speeds your heart, primes your muscles and pauses digestion: hence the thudding, shaking and nausea. Fast breathing can leave you dizzy, tingly, far away and, oddly, feeling short of air.',
       quotedAnswerId: 'sensation',
     },
     {
       kind: 'choice',
-      title: 'What does it seem to mean?',
+      title: 'What do you fear?',
       body: 'In the moment, a frightening explanation jumps in. Which is yours?',
       quotedAnswerId: 'sensation',
       answerId: 'fear',

@@ -38,7 +38,7 @@ export const burnoutRecovery: Exercise = {
     },
     {
       kind: 'choice',
-      title: 'What are you shortest of?',
+      title: 'Which kind of rest is missing?',
       body: 'Lying on the sofa thinking about work restores very little. There are several kinds of rest, and they don’t stand in for each other.',
       answerId: 'need',
       label: 'The rest I need',

@@ -23,7 +23,7 @@ export const earlySigns: Exercise = {
     {
       kind: 'choice',
       title: 'What did your body do?',
-      body: 'It often knows first.',
+      body: 'The body often notices strain before you do. Which sign came first?',
       answerId: 'bodySign',
       label: 'My body’s early sign',
       options: [

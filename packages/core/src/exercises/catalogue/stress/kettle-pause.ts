@@ -17,7 +17,7 @@ export const kettlePause: Exercise = {
     {
       kind: 'choice',
       title: 'Pick your word',
-      body: 'Use the same one each time.',
+      body: 'You’ll pair it with breathing out, so use the same one each time.',
       answerId: 'cue',
       label: 'My word',
       options: ['Soften', 'Easy', 'Slow', 'Enough'],
@@ -46,7 +46,7 @@ export const kettlePause: Exercise = {
     {
       kind: 'text',
       title: 'Same again next cup',
-      body: 'It takes a week or two of repeats to stick.',
+      body: 'Repeat this whenever you wait for the kettle. The word takes a week or two to stick.',
     },
   ],
 };

@@ -33,7 +33,7 @@ export const setOneThingDown: Exercise = {
     },
     {
       kind: 'input',
-      title: 'Which one could go down?',
+      title: 'Which one could you set down?',
       body: 'Find something that could be late, done roughly or left undone today without anyone coming to harm.',
       quotedAnswerId: 'load',
       answerId: 'release',
@@ -58,7 +58,7 @@ export const setOneThingDown: Exercise = {
     {
       kind: 'timer',
       title: 'Open your hands',
-      body: 'Rest them on your lap, palms up. If there’s guilt or an itch to get on, let it be there. You can feel the pull of a job without picking it back up.',
+      body: 'Rest your hands on your lap, palms up. If there’s guilt or an itch to get on, let it be there. You can feel the pull of a job without picking it back up.',
       quotedAnswerId: 'objection',
       seconds: 35,
     },

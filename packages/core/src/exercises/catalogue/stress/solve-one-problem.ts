@@ -31,7 +31,7 @@ export const solveOneProblem: Exercise = {
     },
     {
       kind: 'input',
-      title: 'Get at least four down',
+      title: 'List at least four ideas',
       body: 'The first two will be the ones you’ve already worn out. Keep going past them.',
       quotedAnswerId: 'problem',
       answerId: 'options',
