@@ -69,7 +69,7 @@ export const worstBestLikely: Exercise = {
       title: 'Play the likely one through',
       body: 'Picture the likely version from the start, nerves included. Keep going until it’s over and you’re doing something ordinary afterwards.',
       quotedAnswerId: 'likely',
-      seconds: 45,
+      seconds: 40,
     },
   ],
 };
