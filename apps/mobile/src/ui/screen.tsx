@@ -8,6 +8,7 @@ import {
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
+import { FloatingHeader } from './floating-header';
 import { layoutStyles } from './layout';
 import { useColors } from './theme';
 import { CARD_GAP, radii, SCREEN_MARGIN, spacing } from './tokens';
@@ -27,6 +28,9 @@ interface ScreenProps extends FixedScreenProps {
   backdrop?: ReactNode;
   scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
+
+// The scroll distance after which the header of a screen with a hero becomes opaque.
+const HERO_SCROLL_THRESHOLD = 48;
 
 /** The tab bar already clears the home indicator. */
 function useBottomInset(): number {
@@ -48,16 +52,25 @@ export function Screen({
   const { top: topInset } = useScreenInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const contentPadding = { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) };
 
   return (
     <View style={[layoutStyles.fill, background]}>
       {backdrop}
-      <View style={[styles.header, { paddingTop: topInset }, hero ? styles.floatingHeader : null]}>
-        {header}
-      </View>
+      {hero ? (
+        <FloatingHeader isOpaque={isScrolled}>{header}</FloatingHeader>
+      ) : (
+        <View style={[styles.header, { paddingTop: topInset }]}>{header}</View>
+      )}
       <KeyboardAwareScrollView
         ref={scrollRef}
+        onScroll={
+          hero
+            ? ({ nativeEvent }) =>
+                setIsScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_THRESHOLD)
+            : undefined
+        }
         bottomOffset={(footer ? footerHeight : 0) + spacing.xl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
@@ -108,14 +121,6 @@ export function FixedScreen({ header, footer, children }: FixedScreenProps): Rea
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN },
-  floatingHeader: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
   content: { flexGrow: 1, gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs },
   heroPanel: {
     marginTop: -radii.sheet,
