@@ -8,13 +8,13 @@ defineScenes(
   async (page, recordScene) => {
     await waitForText(page, 'Intensity 9 before');
     await recordScene('history-list');
-    await pressButton(page, /Intensity 9 before/);
+    await pressButton(page, /Intensity 9/);
     await recordScene('history-panic-session');
     await pressButton(page, 'Back');
     await pressButton(page, /self-conscious/);
     await recordScene('history-unrated-session');
     await pressButton(page, 'Back');
-    await pressButton(page, /Mood 3 before/);
+    await pressButton(page, /Mood 3/);
     await recordScene('history-session');
     await pressButton(page, 'Delete session');
     await recordScene('history-delete-dialog');

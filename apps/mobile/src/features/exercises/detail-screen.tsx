@@ -1,5 +1,4 @@
 import { categoryLabels, type Exercise } from '@cbt/core';
-import History from 'lucide-react-native/icons/history';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactElement } from 'react';
@@ -11,6 +10,7 @@ import { PastSessions, SessionCountRow } from './past-sessions';
 import { StartActions } from './start-actions';
 import { categoryTones } from '../../components/category-tones';
 import { ExercisePicture } from '../../components/exercise-picture';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { useUpdateSettings } from '../../components/use-update-settings';
 import { loadExerciseActivity, type ExerciseActivity } from '../../storage/sessions';
 import { useSettings } from '../../storage/settings';
@@ -26,13 +26,12 @@ import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { ListGroup } from '../../ui/list-group';
 import { SwitchRow } from '../../ui/list-row';
-import { Notice } from '../../ui/notice';
 import { getToneColors } from '../../ui/palettes';
 import { Screen } from '../../ui/screen';
 import { Tag } from '../../ui/tag';
 import { Text } from '../../ui/text';
 
-const HERO_HEIGHT_RATIO = 0.37;
+const HERO_HEIGHT_RATIO = 0.35;
 
 function useExerciseActivity(exerciseId: string): QueryResult<ExerciseActivity> {
   const query = useMemo<StorageQuery<ExerciseActivity>>(
@@ -101,12 +100,7 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
       </ListGroup>
       {hasSessions && <PastSessions exerciseId={exercise.id} activity={activity} />}
       {status === 'failed' && (
-        <Notice
-          icon={History}
-          title="Past sessions didn’t load"
-          message="They’re still on this phone."
-          action={{ label: 'Try again', onPress: retry }}
-        />
+        <LoadFailureNotice title="Past sessions didn’t load" onRetry={retry} />
       )}
     </Screen>
   );

@@ -1,5 +1,4 @@
 import { listSessionTexts, type PracticeSession } from '@cbt/core';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '../../ui/button';
@@ -7,11 +6,12 @@ import { Dialog } from '../../ui/dialog';
 
 interface RestartButtonProps {
   session: PracticeSession;
+  size?: 'regular' | 'compact';
   onRestart: () => void;
 }
 
 /** Asks first if restarting would discard something that the user wrote. */
-export function RestartButton({ session, onRestart }: RestartButtonProps): ReactElement {
+export function RestartButton({ session, size, onRestart }: RestartButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
 
   function handlePress(): void {
@@ -26,18 +26,12 @@ export function RestartButton({ session, onRestart }: RestartButtonProps): React
 
   return (
     <>
-      <Button
-        label="Start again"
-        icon={RotateCcw}
-        variant="plain"
-        size="compact"
-        onPress={handlePress}
-      />
+      <Button label="Start again" variant="tonal" size={size} onPress={handlePress} />
       <Dialog
         isOpen={isConfirming}
         isDestructive
         title="Start from the beginning?"
-        message="The answers you’ve given so far will be removed. Finished sessions stay as they are."
+        message="This session’s answers so far will be removed."
         confirmLabel="Remove and start again"
         cancelLabel="Keep my answers"
         onConfirm={handleConfirm}

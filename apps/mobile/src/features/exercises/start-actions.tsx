@@ -8,6 +8,7 @@ import { confirmWrite } from '../../components/save-failure';
 import { deletePracticeSession } from '../../storage/sessions';
 import { useStorage } from '../../storage/storage-provider';
 import { Button } from '../../ui/button';
+import { layoutStyles, Row } from '../../ui/layout';
 
 interface StartActionsProps {
   exercise: Exercise;
@@ -24,14 +25,19 @@ export function StartActions({ exercise, unfinishedSession }: StartActionsProps)
   }
 
   return (
-    <>
-      <Button label={unfinishedSession ? 'Resume' : 'Start'} icon={Play} onPress={openPlayer} />
+    <Row wrap gap="sm">
       {unfinishedSession && (
         <RestartButton
           session={unfinishedSession}
           onRestart={() => void restartExercise(unfinishedSession.id)}
         />
       )}
-    </>
+      <Button
+        label={unfinishedSession ? 'Resume' : 'Start'}
+        icon={Play}
+        onPress={openPlayer}
+        style={layoutStyles.grow}
+      />
+    </Row>
   );
 }

@@ -1,4 +1,10 @@
-import { findExercise, formatSessionTime, listSessionTexts, type PracticeSession } from '@cbt/core';
+import {
+  findExercise,
+  formatSessionTime,
+  listSessionTexts,
+  PANIC_HELP_ID,
+  type PracticeSession,
+} from '@cbt/core';
 import Feather from 'lucide-react-native/icons/feather';
 import Play from 'lucide-react-native/icons/play';
 import Trash2 from 'lucide-react-native/icons/trash-2';
@@ -8,6 +14,7 @@ import { StyleSheet } from 'react-native';
 import { AnswerList } from './answer-list';
 import { RatingFigures } from './session-ratings';
 import { getSessionTitle, SessionPicture } from './session-subject';
+import { ExerciseCard } from '../../components/exercise-card';
 import { useOpenExercise } from '../../components/navigation';
 import { useToday } from '../../services/use-clock';
 import { Button } from '../../ui/button';
@@ -15,6 +22,7 @@ import { Dialog } from '../../ui/dialog';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { Column } from '../../ui/layout';
+import { GroupTitle } from '../../ui/list-group';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
@@ -23,6 +31,17 @@ import { radii } from '../../ui/tokens';
 interface SessionDetailsProps {
   session: PracticeSession;
   onDelete: () => void;
+}
+
+function RecoverySuggestion(): ReactElement | null {
+  const exercise = findExercise('pan-after-an-attack');
+  if (!exercise) return null;
+  return (
+    <Column gap="sm">
+      <GroupTitle>For afterwards</GroupTitle>
+      <ExerciseCard exercise={exercise} destination="player" />
+    </Column>
+  );
 }
 
 export function SessionDetails({ session, onDelete }: SessionDetailsProps): ReactElement {
@@ -62,11 +81,12 @@ export function SessionDetails({ session, onDelete }: SessionDetailsProps): Reac
           message="Answers and notes are always optional."
         />
       )}
+      {session.exerciseId === PANIC_HELP_ID && <RecoverySuggestion />}
       <Dialog
         isOpen={isConfirmingDelete}
         isDestructive
         title="Delete this session?"
-        message="Its ratings, answers and note will be removed from this phone. This can’t be undone."
+        message="Its ratings, answers and note will be gone for good."
         confirmLabel="Delete"
         onConfirm={onDelete}
         onCancel={() => setIsConfirmingDelete(false)}

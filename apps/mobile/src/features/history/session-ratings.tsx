@@ -30,7 +30,7 @@ function getSessionRatings(session: PracticeSession): SessionRatings {
 export function formatSessionRatings(session: PracticeSession): string | undefined {
   const { scaleName, ratings } = getSessionRatings(session);
   if (ratings.length === 0) return undefined;
-  return `${scaleName} ${ratings.map(({ moment, value }) => `${value} ${moment}`).join(', ')}`;
+  return `${scaleName} ${ratings.map(({ moment, value }) => `${value}\u00a0${moment}`).join(', ')}`;
 }
 
 export function RatingFigures({ session }: { session: PracticeSession }): ReactElement | null {
@@ -59,4 +59,4 @@ export function RatingFigures({ session }: { session: PracticeSession }): ReactE
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, gap: 2 } });
+const styles = StyleSheet.create({ card: { flex: 1, justifyContent: 'space-between', gap: 2 } });

@@ -22,7 +22,7 @@ export function SummaryPage({ player }: { player: Player }): ReactElement {
       player={player}
       nextLabel="Finish"
       onNext={player.finishSession}
-      isNextDisabled={validateSessionText(note) !== undefined}
+      isTextOverLimit={validateSessionText(note) !== undefined}
     >
       <ExerciseCaption exercise={player.exercise} />
       <PageHeading>{hasAnswers ? 'Looking back' : 'Before you go'}</PageHeading>

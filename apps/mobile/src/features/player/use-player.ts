@@ -38,7 +38,7 @@ export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | 
 
   // Checking on unmount covers every way of leaving the screen.
   const handleUnmount = useEffectEvent(checkSessionTexts);
-  useEffect(() => () => handleUnmount(), []);
+  useEffect(() => () => void handleUnmount(), []);
 
   function showPage(nextStepIndex: number): void {
     setIsOnResumedPage(false);

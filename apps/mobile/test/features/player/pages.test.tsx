@@ -42,6 +42,14 @@ describe('moving through the player', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('offers Panic help on the introduction', async () => {
+    const app = await renderApp({ url: PLAYER_URL });
+
+    await pressButton('Panic help');
+
+    expect(app.getPathname()).toBe('/panic');
+  });
+
   it('goes back once on a double tap of Exit', async () => {
     const app = await renderApp({ url: '/exercise/anx-box-breath' });
     await pressButton('Start');

@@ -12,7 +12,7 @@ export function InputStepPage({ player, step }: StepPageProps<'input'>): ReactEl
   const answerText = getAnswerText(player.session.answers, step);
   useReadAloud(getSpokenInstruction(step));
   return (
-    <PlayerFrame player={player} isNextDisabled={validateSessionText(answerText) !== undefined}>
+    <PlayerFrame player={player} isTextOverLimit={validateSessionText(answerText) !== undefined}>
       <ExerciseCaption exercise={player.exercise} />
       <StepInstruction player={player} step={step} />
       <SessionTextField
