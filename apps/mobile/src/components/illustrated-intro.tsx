@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Illustration, type SceneName } from '../ui/illustrations/illustration';
 import { Column } from '../ui/layout';
@@ -12,21 +12,23 @@ interface IllustratedIntroProps {
   message: string;
 }
 
-const PICTURE_HEIGHT_FRACTION = 0.19;
-
 /** The picture, title and sentence that open one step of a task. */
 export function IllustratedIntro({ scene, title, message }: IllustratedIntroProps): ReactElement {
-  const height = useWindowDimensions().height * PICTURE_HEIGHT_FRACTION;
   return (
-    <Column gap="sm" style={{ marginBottom: spacing.xs }}>
-      {scene && (
-        <Illustration
-          scene={scene}
-          style={{ height, borderRadius: radii.card, marginBottom: spacing.sm }}
-        />
-      )}
+    <Column gap="sm" style={styles.container}>
+      {scene && <Illustration scene={scene} style={styles.picture} />}
       <Text variant="title">{title}</Text>
       <Text color="textSecondary">{message}</Text>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { marginVertical: spacing.xs },
+  picture: {
+    width: '100%',
+    aspectRatio: 16 / 9,
+    borderRadius: radii.card,
+    marginBottom: spacing.sm,
+  },
+});

@@ -3,6 +3,8 @@ import { BackupError } from './backup-error';
 // docs/file-formats.md describes the layout.
 
 export const MAX_BACKUP_MEGABYTES = 300;
+// More than a valid file of that size holds. It bounds the memory that a corrupt one can take.
+const MAX_FRAME_COUNT = 100_000;
 const BACKUP_VERSION = 1;
 const SIGNATURE = Uint8Array.from('CBT-JOURNAL-BACKUP', (character) => character.charCodeAt(0));
 const UINT32_LENGTH = 4;
@@ -60,7 +62,7 @@ export function decodeBackupFile(bytes: Uint8Array): BackupFrames {
   for (let offset = HEADER_LENGTH; offset < bytes.length;) {
     const start = offset + UINT32_LENGTH;
     const end = start + readUint32(bytes, offset);
-    if (end === start || end > bytes.length) throw new BackupError('damaged');
+    if (end > bytes.length || frames.length === MAX_FRAME_COUNT) throw new BackupError('damaged');
     frames.push(bytes.subarray(start, end));
     offset = end;
   }

@@ -6,7 +6,7 @@ function renderEmotions({ emotions }: ReportSummary): string {
   return `<div class="wide">
     <h3>Most frequent emotions</h3>
     ${renderEmotionTable(emotions)}
-    <p class="note">Averages. Where an emotion was rated again, both columns use only those records.</p>
+    <p class="note">Averaged over the records with both ratings, where there are any.</p>
   </div>`;
 }
 

@@ -12,7 +12,7 @@ import {
   type EntryTextField,
   type JournalEntry,
 } from '../journal';
-import { MAX_RATING, PANIC_HELP_ID, type PracticeSession } from '../practice';
+import { listSessionTexts, PANIC_HELP_ID, type PracticeSession } from '../practice';
 
 /** A labelled piece of unescaped text. Every export format is built from these. */
 export interface Section {
@@ -98,14 +98,16 @@ interface SessionDescription {
 }
 
 export function describeSession(session: PracticeSession): SessionDescription {
-  const { exerciseId, answers, note = '' } = session;
-  const date = format(parseLocalDate(session.localDate), 'EEE d MMM yyyy');
-  const sections = omitBlankSections([...answers, { label: 'Note', text: note }]);
-  if (exerciseId === PANIC_HELP_ID) {
-    const { intensityBefore: before, intensityAfter: after } = session;
-    return { date, sections, title: 'Panic help', ratingLabel: 'Panic intensity', before, after };
-  }
-  const { moodBefore: before, moodAfter: after } = session;
-  const title = findExercise(exerciseId)?.title ?? 'Exercise';
-  return { date, sections, title, ratingLabel: 'Mood', before, after };
+  const { exerciseId, intensityBefore, intensityAfter, moodBefore, moodAfter } = session;
+  const ratings =
+    exerciseId === PANIC_HELP_ID
+      ? { ratingLabel: 'Panic intensity', before: intensityBefore, after: intensityAfter }
+      : { ratingLabel: 'Mood', before: moodBefore, after: moodAfter };
+  return {
+    ...ratings,
+    date: format(parseLocalDate(session.localDate), 'EEE d MMM yyyy'),
+    title:
+      exerciseId === PANIC_HELP_ID ? 'Panic help' : (findExercise(exerciseId)?.title ?? 'Exercise'),
+    sections: listSessionTexts(session),
+  };
 }

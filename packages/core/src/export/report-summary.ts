@@ -1,16 +1,17 @@
 import { formatCount } from '../common';
-import {
-  findEmotionFamily,
-  formatEmotionName,
-  type EmotionRating,
-  type JournalEntry,
-} from '../journal';
+import { formatEmotionName, type EmotionRating, type JournalEntry } from '../journal';
 import {
   calculateMoodChange,
   formatMoodChange,
   PANIC_HELP_ID,
   type PracticeSession,
 } from '../practice';
+import {
+  calculateMean,
+  calculateMeanPair,
+  filterCompletePairs,
+  summariseReframing,
+} from '../progress';
 import { listDistortionTitles } from './report-sections';
 
 interface SummaryFigure {
@@ -43,23 +44,13 @@ function groupMostFrequent<Item>(
     .slice(0, MAX_LISTED_ITEMS);
 }
 
-function calculateRoundedMean(values: number[]): number {
-  return Math.round(values.reduce((sum, value) => sum + value, 0) / values.length);
-}
-
-function isRatedTwice(rating: EmotionRating): rating is Required<EmotionRating> {
-  return rating.after !== undefined;
-}
-
 /** Uses complete pairs if there are any, so that both averages describe the same ratings. */
 function averageRatings(ratings: EmotionRating[]): Omit<EmotionRating, 'name'> {
-  const pairs = ratings.filter(isRatedTwice);
+  const pairs = filterCompletePairs(ratings);
   if (pairs.length === 0)
-    return { before: calculateRoundedMean(ratings.map(({ before }) => before)) };
-  return {
-    before: calculateRoundedMean(pairs.map(({ before }) => before)),
-    after: calculateRoundedMean(pairs.map(({ after }) => after)),
-  };
+    return { before: Math.round(calculateMean(ratings.map(({ before }) => before))) };
+  const { before, after } = calculateMeanPair(pairs);
+  return { before: Math.round(before), after: Math.round(after) };
 }
 
 function buildCountFigure(
@@ -72,17 +63,13 @@ function buildCountFigure(
   return { label, value, detail: `on ${formatCount(dayCount, 'day')}` };
 }
 
-function buildIntensityFigure(ratings: EmotionRating[]): SummaryFigure | undefined {
-  // A rise in calm is an improvement, so it must not cancel a fall in anxiety.
-  const pairs = ratings
-    .filter(isRatedTwice)
-    .filter(({ name }) => findEmotionFamily(name)?.id !== 'ease');
-  if (pairs.length === 0) return undefined;
-  const { before, after } = averageRatings(pairs);
+function buildIntensityFigure(entries: JournalEntry[]): SummaryFigure | undefined {
+  const { value: means, sampleSize } = summariseReframing(entries);
+  if (!means) return undefined;
   return {
     label: 'Difficult emotions',
-    value: `${before} → ${after}`,
-    detail: `average of ${formatCount(pairs.length, 'rating')}, 0–100`,
+    value: `${Math.round(means.before)} → ${Math.round(means.after)}`,
+    detail: `average of ${formatCount(sampleSize, 'record')}, 0–100`,
   };
 }
 
@@ -107,7 +94,7 @@ export function summariseReport(
   return {
     figures: [
       buildCountFigure('Thought records', entries),
-      buildIntensityFigure(ratings),
+      buildIntensityFigure(entries),
       buildCountFigure('Exercises', exerciseSessions),
       buildMoodFigure(exerciseSessions),
       buildCountFigure('Panic help used', panicSessions),

@@ -15,6 +15,8 @@ interface CsvHeader {
   /** One element for each column. Unknown columns are `undefined`. */
   fields: (CsvField | undefined)[];
   layout: CsvLayout;
+  /** Whether a space follows each delimiter, as in a file that was typed. */
+  isPadded: boolean;
 }
 
 const layouts: CsvLayout[] = [
@@ -51,6 +53,7 @@ function parseHeader(cells: string[]): CsvHeader | undefined {
   return layouts
     .map((layout) => ({
       layout,
+      isPadded: cells.slice(1).every((cell) => cell.startsWith(' ')),
       fields: cells.map((cell) =>
         csvFields.find((field) => matchesHeader(cell, layout.headers[field])),
       ),
@@ -72,7 +75,7 @@ function findHeader(text: string): CsvHeader & { delimiter: string } {
     }
   }
   throw new ImportFormatError(
-    'It doesn’t look like an export from this app or FreeCBT. A CSV needs a header row with “Date” and “Automatic thoughts”.',
+    'It doesn’t look like an export from this app or FreeCBT. A CSV needs a header row with “Date” and “Automatic thoughts”, or “createdAt” and “automaticThought”.',
   );
 }
 
@@ -90,7 +93,8 @@ function isHeaderRow(cells: CsvRow, { fields, layout }: CsvHeader): boolean {
   );
 }
 
-function readRow(cells: CsvRow, rowNumber: number, { fields, layout }: CsvHeader): SourceRow {
+function readRow(cells: CsvRow, rowNumber: number, header: CsvHeader): SourceRow {
+  const { fields, layout, isPadded } = header;
   const values: RowValues = {};
   if (!cells) {
     const errorMessage = 'It has a quotation mark that isn’t closed, or is too long.';
@@ -99,7 +103,8 @@ function readRow(cells: CsvRow, rowNumber: number, { fields, layout }: CsvHeader
   if (!cells.slice(fields.length).every(isBlank))
     return { rowNumber, values, errorMessage: 'It has more cells than the header row.' };
   fields.forEach((field, index) => {
-    if (field) values[field] = layout.decodeCell(cells[index] ?? '');
+    const cell = cells[index] ?? '';
+    if (field) values[field] = layout.decodeCell(isPadded ? cell.trimStart() : cell);
   });
   return { rowNumber, values };
 }

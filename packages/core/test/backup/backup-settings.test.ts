@@ -14,7 +14,11 @@ const backupSettings: Settings = {
 
 function mergeInto(overrides: Partial<Settings>) {
   const stored = { ...createDefaultSettings(TEST_NOW), ...overrides };
-  return mergeBackupSettings(stored, { createdAt: BACKUP_TIME, settings: backupSettings }, TEST_NOW);
+  return mergeBackupSettings(
+    stored,
+    { createdAt: BACKUP_TIME, settings: backupSettings },
+    TEST_NOW,
+  );
 }
 
 describe('mergeBackupSettings', () => {

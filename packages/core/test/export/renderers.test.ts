@@ -24,7 +24,11 @@ describe('the report', () => {
   });
 
   it('labels the ratings of Panic help as intensity', () => {
-    const session = buildSession({ exerciseId: PANIC_HELP_ID, intensityBefore: 9, intensityAfter: 4 });
+    const session = buildSession({
+      exerciseId: PANIC_HELP_ID,
+      intensityBefore: 9,
+      intensityAfter: 4,
+    });
 
     expect(renderEntries('text', [], [session])).toContain('Panic intensity:\n  9 before, 4 after');
   });

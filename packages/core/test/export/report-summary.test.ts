@@ -21,8 +21,9 @@ describe('summariseReport', () => {
       { name: 'anxious', before: 80, after: 20 },
       { name: 'calm', before: 20, after: 80 },
     ];
+    const entries = Array.from({ length: 3 }, () => buildEntry({ emotions }));
 
-    expect(summariseReport([buildEntry({ emotions })], []).figures).toContainEqual(
+    expect(summariseReport(entries, []).figures).toContainEqual(
       expect.objectContaining({ label: 'Difficult emotions', value: '80 → 20' }),
     );
   });

@@ -35,6 +35,7 @@ describe('the app’s CSV', () => {
 describe('a CSV that a spreadsheet has saved', () => {
   it.each([
     ['semicolons', CSV.replaceAll(',', ';')],
+    ['a space after each comma', CSV.replaceAll(',', ', ')],
     ['tabs', CSV.replaceAll(',', '\t')],
     ['a byte order mark', `\uFEFF${CSV}`],
     ['an upper-case header', CSV.replace(HEADER, HEADER.toUpperCase())],

@@ -3,7 +3,9 @@ import { describe, expect, it } from 'vitest';
 import { parseImportFile } from '../../src';
 
 function parseRows(...rows: [date: string, created?: string][]) {
-  const lines = rows.map(([date, created = ''], index) => `"${date}","${created}",Thought ${index}`);
+  const lines = rows.map(
+    ([date, created = ''], index) => `"${date}","${created}",Thought ${index}`,
+  );
   return parseImportFile(['Date,Created,Automatic thoughts', ...lines].join('\n'));
 }
 

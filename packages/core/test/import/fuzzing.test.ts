@@ -23,7 +23,11 @@ describe('parseImportFile under fuzzing', () => {
     ['JSON', json],
     ['backup text', `:FreeCBT:${LZString.compressToBase64(json)}:FreeCBT:`],
   ])('gives valid entries and short errors for damaged %s', (_form, validText) => {
-    const edit = fc.tuple(fc.nat(validText.length), fc.nat(8), fc.oneof(anyText, fc.base64String()));
+    const edit = fc.tuple(
+      fc.nat(validText.length),
+      fc.nat(8),
+      fc.oneof(anyText, fc.base64String()),
+    );
 
     fc.assert(
       fc.property(fc.array(edit, { minLength: 1, maxLength: 3 }), (edits) => {

@@ -1,6 +1,7 @@
 import type { RecoveryCode } from '@cbt/core';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { BackupResult } from './backup-result';
 import { RecoveryCodeCard } from './recovery-code-card';
@@ -30,27 +31,32 @@ export function CreateBackupStep({
   onReplaceCode,
   onClose,
 }: CreateBackupStepProps): ReactElement {
-  const { progressPercent, errorMessage, result, saveBackup } = useBackup(recoveryCode);
+  const { progressPercent, result, saveBackup } = useBackup(recoveryCode);
   const [isConfirmed, setIsConfirmed] = useState(false);
+  const [isConfirmationRequested, setIsConfirmationRequested] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isRunning = progressPercent !== undefined;
   useBackButton(onClose);
+
+  function requestConfirmation(): void {
+    setIsConfirmationRequested(true);
+    // On a small screen the checkbox is out of view. The next frame includes the error beneath it.
+    requestAnimationFrame(() => scrollRef.current?.scrollToEnd({ animated: false }));
+  }
 
   if (result) return <BackupResult unreadableCount={result.unreadableCount} onClose={onClose} />;
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<Header title="New backup" onExit={onClose} />}
       footer={
-        <>
-          {errorMessage !== undefined && <FieldError message={errorMessage} />}
-          <TaskButton
-            label="Save backup file"
-            icon={Share}
-            disabled={!isConfirmed}
-            progressLabel="Making your backup"
-            progressPercent={progressPercent}
-            onPress={saveBackup}
-          />
-        </>
+        <TaskButton
+          label="Save backup file"
+          icon={Share}
+          progressLabel="Making your backup"
+          progressPercent={progressPercent}
+          onPress={isConfirmed ? saveBackup : requestConfirmation}
+        />
       }
     >
       <IllustratedIntro
@@ -74,6 +80,9 @@ export function CreateBackupStep({
           <Text style={layoutStyles.fill}>I’ve kept this code somewhere other than this phone</Text>
         </Row>
       </TouchableCard>
+      {isConfirmationRequested && !isConfirmed && (
+        <FieldError message="Keep your code, then tick this to carry on." />
+      )}
       {isPreviousCode && !isRunning && (
         <Button label="Use a new code" variant="plain" size="compact" onPress={onReplaceCode} />
       )}

@@ -6,14 +6,18 @@ import { StyleSheet } from 'react-native';
 import { useServices } from '../../services/services';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { Row } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
-import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
+import { spacing } from '../../ui/tokens';
+
+// Larger text would break a line of the code on a narrow screen.
+const MAX_CODE_FONT_SCALE = 1.2;
 
 export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: RecoveryCode }): ReactElement {
   const { clipboard } = useServices();
   const groups = splitRecoveryCode(recoveryCode);
+  const lines = groups.join('-').match(/\w+-\w+/g) ?? [];
   // Spaces make a screen reader spell each group instead of reading it as a number or a word.
   const spokenCode = groups.map((group) => [...group].join(' ')).join(', ');
 
@@ -26,21 +30,21 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: RecoveryCode 
 
   return (
     <Card tone="primary" style={styles.card}>
-      <Row wrap accessible role="img" aria-label={`Recovery code: ${spokenCode}`}>
-        {groups.map((group, groupIndex) => (
+      <Column accessible role="img" aria-label={`Recovery code: ${spokenCode}`} gap="sm">
+        {lines.map((line, lineIndex) => (
           <Text
-            key={groupIndex}
+            key={lineIndex}
             variant="figure"
             align="center"
-            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            style={styles.group}
+            maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
+            style={styles.line}
           >
-            {group}
+            {line}
           </Text>
         ))}
-      </Row>
+      </Column>
       <Text variant="caption" color="textSecondary" align="center">
-        Read across, then down. It uses 0–9 and A–F.
+        It uses only 0–9 and A–F.
       </Text>
       <Button label="Copy code" icon={Copy} variant="surface" size="compact" onPress={copyCode} />
     </Card>
@@ -49,5 +53,5 @@ export function RecoveryCodeCard({ recoveryCode }: { recoveryCode: RecoveryCode 
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xl },
-  group: { width: '50%', paddingVertical: spacing.xs, letterSpacing: 3 },
+  line: { letterSpacing: 4 },
 });

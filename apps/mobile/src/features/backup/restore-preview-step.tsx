@@ -42,10 +42,10 @@ const previewRows: { table: Table; title: string; icon: LucideIcon; tone: Tone }
   { table: tables.crisisContacts, title: 'Contacts', icon: Phone, tone: 'rose' },
 ];
 
-function describeChanges(counts: RestoreCounts | undefined): string {
+function describeChanges(counts: RestoreCounts | undefined): string | undefined {
   if (!counts) return 'None in this backup';
   if (counts.changeCount === 0) return 'Already on this phone';
-  if (counts.changeCount === counts.recordCount) return 'To bring back';
+  if (counts.changeCount === counts.recordCount) return undefined;
   return `${counts.changeCount.toLocaleString('en-GB')} to bring back`;
 }
 
@@ -73,7 +73,7 @@ export function RestorePreviewStep({
     >
       <IllustratedIntro
         title={TITLE}
-        message={`This backup was made on ${format(createdAt, "d MMMM yyyy 'at' H:mm")}.`}
+        message={`Backed up on ${format(createdAt, "d MMMM yyyy 'at' H:mm")}.`}
       />
       <Notice
         tone="primary"

@@ -7,12 +7,12 @@ import { useServices } from '../../services/services';
 import { createBackup } from '../../storage/backup/create-backup';
 import type { ProgressListener } from '../../storage/batches';
 import { useStorage } from '../../storage/storage-provider';
+import { showToast } from '../../ui/toast';
 import { useHaptics } from '../../ui/use-haptics';
 import { useShareGuard } from '../export/use-share-guard';
 
 interface BackupTask {
   progressPercent: number | undefined;
-  errorMessage: string | undefined;
   /** Set once the file has been handed to the share sheet. */
   result: { unreadableCount: number } | undefined;
   saveBackup: () => void;
@@ -31,11 +31,9 @@ export function useBackup(recoveryCode: RecoveryCode): BackupTask {
   const canShare = useShareGuard();
   const playCue = useHaptics();
   const { progressPercent, startTask } = useTask();
-  const [errorMessage, setErrorMessage] = useState<string>();
   const [result, setResult] = useState<BackupTask['result']>();
 
   async function shareBackup(onProgress: ProgressListener): Promise<void> {
-    setErrorMessage(undefined);
     onProgress(0);
     const now = clock.now();
     const backup = await createBackup(storage, { cipher, recoveryCode, now, onProgress });
@@ -52,8 +50,7 @@ export function useBackup(recoveryCode: RecoveryCode): BackupTask {
 
   return {
     progressPercent,
-    errorMessage,
     result,
-    saveBackup: () => startTask(shareBackup, (error) => setErrorMessage(describeFailure(error))),
+    saveBackup: () => startTask(shareBackup, (error) => showToast('error', describeFailure(error))),
   };
 }

@@ -60,6 +60,7 @@ export function useRestore(): RestoreFlow {
   function unlockFile(bytes: Uint8Array, recoveryCode: RecoveryCode): void {
     startTask(async (onProgress) => {
       setFailure(undefined);
+      onProgress(0);
       const backup = await openBackup(bytes, recoveryCode, cipher);
       const preview = await previewRestore(storage, backup, onProgress);
       setStep({ name: 'preview', backup, preview });

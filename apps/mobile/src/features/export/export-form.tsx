@@ -10,6 +10,7 @@ import { FormatPicker } from './format-picker';
 import { ScopePicker } from './scope-picker';
 import { useExport, useExportIds } from './use-export';
 import { useExportScope } from './use-export-scope';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { TaskButton } from '../../components/task-button';
 import { useToday } from '../../services/use-clock';
 import type { ExportOptions } from '../../storage/export';
@@ -51,7 +52,7 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
   const { scope, entryIds, toggleEntry } = scopeState;
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [isPickingEntries, setIsPickingEntries] = useState(false);
-  const { data: exportIds } = useExportIds(scope);
+  const { status, data: exportIds, retry } = useExportIds(scope);
   const { progressPercent, shareExport } = useExport(scope, options);
 
   const canIncludePractice = scope.kind !== 'entries' && options.format !== 'csv';
@@ -91,9 +92,12 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
       ) : (
         <ScopePicker
           state={scopeState}
-          contentsText={exportIds ? describeContents(entryCount, sessionCount) : 'Counting'}
+          contentsText={exportIds ? describeContents(entryCount, sessionCount) : 'Your entries'}
           onPickEntries={() => setIsPickingEntries(true)}
         />
+      )}
+      {status === 'failed' && (
+        <LoadFailureNotice title="Your entries didn’t load" onRetry={retry} />
       )}
       {isTooLongForPdf && (
         <FieldError

@@ -62,5 +62,5 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
 
 const styles = StyleSheet.create({
   // Two to a line, or one when large text makes an option wider.
-  option: { flexGrow: 1, minWidth: '48%', gap: 2, padding: spacing.md, borderWidth: 2 },
+  option: { flexGrow: 1, minWidth: '48.5%', gap: 2, padding: spacing.md, borderWidth: 2 },
 });

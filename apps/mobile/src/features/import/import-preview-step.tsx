@@ -73,7 +73,11 @@ export function ImportPreviewStep({
         )
       }
     >
-      <IllustratedIntro title={title} message={`Here’s what is in ${fileName}.`} />
+      <IllustratedIntro
+        scene={changeCount + errors.length === 0 ? 'search' : undefined}
+        title={title}
+        message={`From ${fileName}`}
+      />
       <ListGroup>
         {countRows.map((row) => row.count > 0 && <SummaryRow key={row.title} {...row} />)}
       </ListGroup>

@@ -12,18 +12,14 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 
 function ImportDoneStep({ importedCount }: { importedCount: number }): ReactElement {
-  const title = `${formatCount(importedCount, 'entry', 'entries')} imported`;
-  useAnnouncement(title);
+  const message = `${formatCount(importedCount, 'entry is', 'entries are')} now in your journal, in date order.`;
+  useAnnouncement(message);
   return (
     <Screen
       header={<Header title="Import" exit="close" />}
       footer={<Button label="Open journal" onPress={() => router.dismissTo('/journal')} />}
     >
-      <EmptyState
-        scene="journal"
-        title={title}
-        message="You’ll find your writing in the journal, under the dates when you wrote it."
-      />
+      <EmptyState scene="journal" title="Your writing is here" message={message} />
     </Screen>
   );
 }
