@@ -66,6 +66,13 @@ export function buildSession(overrides: Partial<PracticeSession> = {}): Practice
   return { ...finishPracticeSession(session, TEST_NOW), ...overrides };
 }
 
+/** One session for each element of `moodChanges`, which range from -5 to 5. */
+export function buildRatedSessions(exerciseId: string, moodChanges: number[]): PracticeSession[] {
+  return moodChanges.map((change) =>
+    buildSession({ exerciseId, moodBefore: 5, moodAfter: 5 + change }),
+  );
+}
+
 export function buildConversation(overrides: Partial<Conversation> = {}): Conversation {
   return { ...buildRecordFields(), title: 'My presentation', unsentText: '', ...overrides };
 }

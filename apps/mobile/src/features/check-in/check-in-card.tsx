@@ -50,8 +50,8 @@ export function CheckInCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: spacing.xs },
-  titleRow: { minHeight: MIN_TOUCH_SIZE },
+  card: { gap: 0 },
+  titleRow: { minHeight: MIN_TOUCH_SIZE, marginTop: -spacing.md },
   title: { paddingVertical: 10 },
   noteButton: { paddingHorizontal: 0 },
 });

@@ -62,7 +62,7 @@ export function MoodFace({ mood, size }: { mood: CheckInMood; size: number }): R
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 48 48">
         <Circle cx={24} cy={24} r={24} fill={skinColor} />
-        <Path d="M3.2 36Q14 42 26 39T48 24A24 24 0 0 1 3.2 36z" fill={shadeColor} />
+        <Path d="M4.8 38.4A26 26 0 0 0 47 17.3A24 24 0 0 1 4.8 38.4z" fill={shadeColor} />
         <G fill="#F0806F" opacity={0.3}>
           <Ellipse cx={11} cy={27.5} rx={3.6} ry={2.4} />
           <Ellipse cx={37} cy={27.5} rx={3.6} ry={2.4} />

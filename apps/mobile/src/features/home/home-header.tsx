@@ -50,7 +50,7 @@ export function HomeHeader({ today, streakDayCount, isReturning }: HomeHeaderPro
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={layoutStyles.shrink}
         >
-          {format(parseLocalDate(today), 'EEEE d MMMM')}
+          {format(parseLocalDate(today), 'EEEE d\u00a0MMMM')}
         </Text>
         {streakDayCount !== undefined && <StreakBadge dayCount={streakDayCount} />}
       </Row>

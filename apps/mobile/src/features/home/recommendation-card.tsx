@@ -37,7 +37,7 @@ export function RecommendationCard({ exercise, isHelpful }: Recommendation): Rea
         </View>
       )}
       <Column justify="space-between" style={styles.caption}>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {exercise.title}
         </Text>
         <Row justify="space-between">
