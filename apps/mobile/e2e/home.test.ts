@@ -20,3 +20,14 @@ for (const fontScale of [1, 2]) {
       await expect(page.getByRole('button', { name })).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('Home brings help into view after the lowest check-in on a small phone', async ({ page }) => {
+  const emulatePhone = await createPhoneEmulator(page);
+  await emulatePhone(phones.small);
+  await openApp(page);
+
+  await page.getByRole('radio', { name: 'Awful' }).click();
+
+  const helpButton = page.getByRole('button', { name: 'Get help from a person now' });
+  await expect(helpButton).toBeInViewport({ ratio: 1 });
+});

@@ -16,7 +16,8 @@ interface ChatRecords {
   miniPlans: MiniPlan[];
 }
 
-const PLAN_ID = 'sample-plan';
+/** A saved plan has the id of the message that proposed it. */
+const PLAN_ID = 'sample-chat-presentation-3';
 
 const proposedPlan: ProposedPlan = {
   title: 'Ready enough to present',

@@ -50,9 +50,11 @@ defineScenes('home while loading', { url: '/settings' }, async (page, recordScen
 
 defineScenes('home check-in', {}, async (page, recordScene) => {
   await page.getByRole('radio', { name: 'Great' }).click();
+  await waitForText(page, 'Write it down');
   await scrollToText(page, 'How are you today?');
   await recordScene('check-in-great');
   await page.getByRole('radio', { name: 'Awful' }).click();
+  await waitForText(page, 'Get help from a person now');
   await recordScene('check-in-awful');
   await pressButton(page, 'Add a note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Awake from three again.');

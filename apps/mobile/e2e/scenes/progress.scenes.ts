@@ -80,7 +80,7 @@ defineScenes(
   'progress with only older records',
   { url, records: { entries: [buildEntry({ localDate: '2025-03-01' })] } },
   async (page, recordScene) => {
-    await waitForText(page, 'Pick up whenever you like');
+    await waitForText(page, 'Ready when you are');
     await recordScene('progress-lapsed');
     await pressButton(page, 'All check-ins');
     await waitForText(page, 'No check-ins yet');

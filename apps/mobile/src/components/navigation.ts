@@ -14,11 +14,6 @@ export function openPaywall(trigger: PaywallTrigger): void {
   router.navigate({ pathname: '/paywall', params: trigger });
 }
 
-/** Closes every screen above the tabs. */
-export function returnToHome(): void {
-  router.dismissTo('/');
-}
-
 export function getExercisePath(exerciseId: string, destination: ExerciseDestination): string {
   return destination === 'player' ? `/exercise/${exerciseId}/play` : `/exercise/${exerciseId}`;
 }

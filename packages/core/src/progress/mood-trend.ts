@@ -1,14 +1,16 @@
 import { countDaysBetween, type LocalDate } from '../common';
 import type { CheckIn, CheckInMood } from './check-in';
-import { calculateMean, createFigure, type Figure } from './statistics';
+import { calculateMean, createFigure, MIN_SAMPLE_SIZE, type Figure } from './statistics';
 
 const TREND_RADIUS_DAYS = 3;
 
-export interface MoodPoint {
+interface DailyMood {
   /** Days since the trend's `startDate`. */
   dayOffset: number;
   mood: CheckInMood;
-  /** The mean over the seven days centred on this one, if they hold enough check-ins. */
+}
+
+export interface MoodPoint extends DailyMood {
   movingAverage: number | undefined;
 }
 
@@ -16,19 +18,30 @@ export function summariseMood(checkIns: readonly Pick<CheckIn, 'mood'>[]): Figur
   return createFigure(calculateMean(checkIns.map(({ mood }) => mood)), checkIns.length);
 }
 
+/**
+ * Averages the moods within `TREND_RADIUS_DAYS` of `centreOffset`, with weights that fall linearly
+ * with distance. Returns `undefined` if there are too few.
+ */
+function calculateMovingAverage(moods: DailyMood[], centreOffset: number): number | undefined {
+  const getWeight = ({ dayOffset }: DailyMood): number =>
+    TREND_RADIUS_DAYS + 1 - Math.abs(dayOffset - centreOffset);
+  const nearbyMoods = moods.filter((day) => getWeight(day) > 0);
+  if (nearbyMoods.length < MIN_SAMPLE_SIZE) return undefined;
+  const weightedMoods = nearbyMoods.map((day) => day.mood * getWeight(day));
+  return calculateMean(weightedMoods) / calculateMean(nearbyMoods.map(getWeight));
+}
+
 /** Returns one point for each check-in, in the same order. */
 export function calculateMoodTrend(
   checkIns: readonly CheckIn[],
   startDate: LocalDate,
 ): MoodPoint[] {
-  const points = checkIns.map(({ localDate, mood }) => ({
+  const moods = checkIns.map(({ localDate, mood }) => ({
     dayOffset: countDaysBetween(startDate, localDate),
     mood,
   }));
-  return points.map((point) => {
-    const nearbyPoints = points.filter(
-      ({ dayOffset }) => Math.abs(dayOffset - point.dayOffset) <= TREND_RADIUS_DAYS,
-    );
-    return { ...point, movingAverage: summariseMood(nearbyPoints).value };
-  });
+  return moods.map((day) => ({
+    ...day,
+    movingAverage: calculateMovingAverage(moods, day.dayOffset),
+  }));
 }

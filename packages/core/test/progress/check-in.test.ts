@@ -25,7 +25,7 @@ describe('summariseMood', () => {
 });
 
 describe('calculateMoodTrend', () => {
-  it('averages the check-ins within three days of each, where there are at least three', () => {
+  it('weights the check-ins within three days by distance, where there are at least three', () => {
     const checkIns = [
       buildCheckIn({ localDate: '2027-01-04', mood: 1 }),
       buildCheckIn({ localDate: '2027-01-05', mood: 2 }),
@@ -34,9 +34,9 @@ describe('calculateMoodTrend', () => {
     ];
 
     expect(calculateMoodTrend(checkIns, '2027-01-04')).toEqual([
-      { dayOffset: 0, mood: 1, movingAverage: 2 },
-      { dayOffset: 1, mood: 2, movingAverage: 2 },
-      { dayOffset: 3, mood: 3, movingAverage: 2.5 },
+      { dayOffset: 0, mood: 1, movingAverage: expect.closeTo((4 * 1 + 3 * 2 + 3) / 8) },
+      { dayOffset: 1, mood: 2, movingAverage: expect.closeTo((3 * 1 + 4 * 2 + 2 * 3) / 9) },
+      { dayOffset: 3, mood: 3, movingAverage: expect.closeTo((1 + 2 * 2 + 4 * 3 + 4) / 8) },
       { dayOffset: 6, mood: 4, movingAverage: undefined },
     ]);
   });

@@ -14,7 +14,7 @@ import { layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 
-export function CheckInCard(): ReactElement {
+export function CheckInCard({ onMoodSelect }: { onMoodSelect: () => void }): ReactElement {
   const today = useToday();
   const { data: checkIn } = useRecord(tables.checkIns, today);
   // The sheet holds its own record, so that it stays open and keeps its day past midnight.
@@ -40,7 +40,7 @@ export function CheckInCard(): ReactElement {
           />
         )}
       </Row>
-      <MoodPicker localDate={today} />
+      <MoodPicker localDate={today} onSelect={onMoodSelect} />
       {checkIn && <CheckInReply key={checkIn.mood} mood={checkIn.mood} />}
       {editedCheckIn && (
         <CheckInSheet checkIn={editedCheckIn} onClose={() => setEditedCheckIn(undefined)} />

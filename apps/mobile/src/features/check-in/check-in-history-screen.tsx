@@ -12,7 +12,6 @@ import { StyleSheet } from 'react-native';
 import { CheckInSheet } from './check-in-sheet';
 import { MoodFace } from './mood-face';
 import { LoadFailure } from '../../components/load-failure';
-import { returnToHome } from '../../components/navigation';
 import { useToday } from '../../services/use-clock';
 import { newestCheckInsSelection } from '../../storage/check-ins';
 import { tables } from '../../storage/tables';
@@ -25,6 +24,7 @@ import { FixedScreen, Screen } from '../../ui/screen';
 import { SkeletonCards } from '../../ui/skeleton';
 import { Text } from '../../ui/text';
 import { CARD_GAP, SCREEN_MARGIN, spacing } from '../../ui/tokens';
+import { openHome } from '../shell/open-home';
 
 interface CheckInRowProps {
   checkInId: string;
@@ -57,7 +57,7 @@ function CheckInsEmptyState(): ReactElement {
       scene="progress"
       title="No check-ins yet"
       message="Tap a face on Home to record how a day feels."
-      action={{ label: 'Check in now', onPress: returnToHome }}
+      action={{ label: 'Check in now', onPress: openHome }}
     />
   );
 }

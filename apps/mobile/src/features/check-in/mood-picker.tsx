@@ -15,11 +15,16 @@ import { useColors } from '../../ui/theme';
 import { COMPACT_FONT_SCALE, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+interface MoodPickerProps {
+  localDate: LocalDate;
+  onSelect?: () => void;
+}
+
 const MAX_FACE_SIZE = 50;
 const FACE_WIDTH_RATIO = 0.13;
 
 /** Five faces. A tap saves that mood to the check-in of `localDate`. */
-export function MoodPicker({ localDate }: { localDate: LocalDate }): ReactElement {
+export function MoodPicker({ localDate, onSelect }: MoodPickerProps): ReactElement {
   const colors = useColors();
   const storage = useStorage();
   const { clock } = useServices();
@@ -29,6 +34,7 @@ export function MoodPicker({ localDate }: { localDate: LocalDate }): ReactElemen
   function saveMood(mood: CheckInMood): void {
     const updatedAt = clock.now().toISOString();
     void confirmWrite(saveCheckInMood(storage, { localDate, mood, updatedAt }));
+    onSelect?.();
   }
 
   return (

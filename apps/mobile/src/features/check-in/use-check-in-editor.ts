@@ -55,9 +55,10 @@ export function useCheckInEditor(checkIn: CheckIn, onClose: () => void): CheckIn
     },
     retrySave: () => void autosaver.flush(),
     async requestClose() {
-      checkEditedNote();
       if (await autosaver.flush()) onClose();
       else setPendingAction('close');
+      // Runs last, so that the Crisis sheet opens above the confirmation.
+      checkEditedNote();
     },
     discardAndClose() {
       autosaver.cancel();

@@ -3,12 +3,13 @@ import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { RecommendationCard, RecommendationSkeleton } from './recommendation-card';
+import { useFocusedQuery } from '../../components/use-focused-query';
 import { useIsPremium } from '../../components/use-is-premium';
 import { useToday } from '../../services/use-clock';
 import { loadRecentSessions } from '../../storage/progress';
 import { useSettings } from '../../storage/settings';
 import { tables } from '../../storage/tables';
-import { useStorageQuery, type StorageQuery } from '../../storage/use-storage-query';
+import { type StorageQuery } from '../../storage/use-storage-query';
 import { CARD_GAP, SCREEN_MARGIN } from '../../ui/tokens';
 
 const SKELETON_COUNT = 3;
@@ -22,13 +23,14 @@ function useRecommendations(): Recommendation[] | undefined {
     () => ({ tables: [tables.sessions], load: (storage) => loadRecentSessions(storage, today) }),
     [today],
   );
-  const { status, data: sessions } = useStorageQuery(query);
+  const { status, data: sessions } = useFocusedQuery(query);
+  const isLoading = status === 'loading' && !sessions;
   return useMemo(
     () =>
-      status === 'loading'
+      isLoading
         ? undefined
         : recommendExercises({ focusAreas, sessions: sessions ?? [], isPremium, today }),
-    [status, focusAreas, sessions, isPremium, today],
+    [isLoading, focusAreas, sessions, isPremium, today],
   );
 }
 

@@ -4,7 +4,6 @@ import { useEffect, type ReactElement } from 'react';
 
 import { formatCompletedDays, ProgrammeProgressBar } from './programme-progress-bar';
 import { TakeawayCard } from './takeaway-card';
-import { returnToHome } from '../../components/navigation';
 import { useAnnouncement } from '../../services/use-announcement';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -13,6 +12,7 @@ import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { useHaptics } from '../../ui/use-haptics';
+import { openHome } from '../shell/open-home';
 
 interface DayCompletionProps {
   status: ProgrammeStatus;
@@ -23,7 +23,7 @@ export function DayCompletion({ status, day }: DayCompletionProps): ReactElement
   const { programme, nextDay } = status;
   const title = nextDay ? 'That’s enough for today' : 'You saw it through';
   const message = nextDay
-    ? `Next, whenever you’re ready: ${nextDay.title}`
+    ? `Next, whenever you’re ready:\n${nextDay.title}`
     : 'The lessons stay here for whenever you want them.';
 
   // The day can complete while the exercise player still covers this screen.
@@ -37,7 +37,7 @@ export function DayCompletion({ status, day }: DayCompletionProps): ReactElement
   return (
     <Screen
       header={<Header title={programme.title} />}
-      footer={<Button label="Back to Home" onPress={returnToHome} />}
+      footer={<Button label="Back to Home" onPress={openHome} />}
     >
       <EmptyState scene={programme.focusArea} title={title} message={message} />
       <Card>

@@ -72,7 +72,7 @@ export function ProgrammeListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { padding: 0, gap: 0 },
-  picture: { aspectRatio: 2.2, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  picture: { aspectRatio: 2, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   details: { padding: spacing.lg },
   progress: { marginTop: spacing.xs },
 });

@@ -35,6 +35,7 @@ export function ChartCard({
     description: describeWeek(week),
   }));
   const chartLabel = rows.map((row) => `Week of ${row.dateLabel}: ${row.description}`).join('. ');
+  const axisLabels = weeks.length === 1 ? ['Monday', 'Sunday'] : [rows[0]?.dateLabel, 'This week'];
 
   const toggleButton = (
     <IconButton
@@ -61,7 +62,7 @@ export function ChartCard({
         <Column accessible role="img" aria-label={`${title}. ${chartLabel}`} gap="sm">
           {children}
           <Row justify="space-between">
-            {[rows[0]?.dateLabel, 'This week'].map((label) => (
+            {axisLabels.map((label) => (
               <Text
                 key={label}
                 variant="footnote"

@@ -12,6 +12,7 @@ import { StyleSheet } from 'react-native';
 import { formatEntryCount } from './chart-labels';
 import { FigureCard } from './figure-card';
 import { Meter } from './meter';
+import { getEmotionTone } from '../../components/emotion-tones';
 import { useToday } from '../../services/use-clock';
 import { Icon } from '../../ui/icon';
 import { Column, layoutStyles, Row } from '../../ui/layout';
@@ -73,7 +74,7 @@ export function FrequentEmotions({ summary }: { summary: ProgressSummary }): Rea
   const rows = summary.frequentEmotions.map<FrequencyRow>(({ tag, entryCount }) => ({
     label: formatEmotionName(tag),
     entryCount,
-    tone: 'blue',
+    tone: getEmotionTone(tag),
     filter: { emotion: tag },
   }));
   return (

@@ -56,7 +56,7 @@ export function ReframingCard({
   return (
     <FigureCard
       title="After you reframe"
-      subtitle={`Average intensity of difficult emotions across ${formatEntryCount(reframing.sampleSize)}`}
+      subtitle={`Difficult emotions, averaged over ${formatEntryCount(reframing.sampleSize)}`}
     >
       <IntensityBars intensity={reframing.value} maximum={MAX_INTENSITY} fractionDigits={0} />
     </FigureCard>

@@ -25,7 +25,7 @@ export function MoodTrendCard({ summary }: { summary: ProgressSummary }): ReactE
     <ChartCard
       title="Mood over time"
       subtitle={describeMood(summary.checkInMood)}
-      legend="Dots are check-ins. The line is a seven-day average."
+      legend="Dots are check-ins. The line is their trend."
       weeks={weeks}
       describeWeek={(week) => describeMood(week.checkInMood)}
     >

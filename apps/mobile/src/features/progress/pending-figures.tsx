@@ -5,10 +5,8 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 
-import { FigureCard } from './figure-card';
-import { IconBadge } from '../../ui/icon-badge';
-import { Column, Row } from '../../ui/layout';
-import { Text } from '../../ui/text';
+import { SummaryRow } from '../../components/summary-row';
+import { ListGroup } from '../../ui/list-group';
 
 function formatSampleSize({ sampleSize }: { sampleSize: number }): string {
   return `${sampleSize} of ${MIN_SAMPLE_SIZE}`;
@@ -19,48 +17,42 @@ export function PendingFigures({ summary }: { summary: ProgressSummary }): React
   const { moodChange, checkInMood, reframing, helpfulExercises } = summary;
   const figures = [
     {
-      isPending: moodChange.value === undefined,
+      value: moodChange.value,
       title: 'Average mood change',
-      requirement: `${formatSampleSize(moodChange)} sessions rated before and after`,
-      badge: <IconBadge icon={TrendingUp} tone="violet" />,
+      subtitle: `${formatSampleSize(moodChange)} sessions rated before and after`,
+      icon: TrendingUp,
+      tone: 'violet',
     },
     {
-      isPending: checkInMood.value === undefined,
+      value: checkInMood.value,
       title: 'Mood over time',
-      requirement: `${formatSampleSize(checkInMood)} check-ins`,
-      badge: <IconBadge icon={Smile} tone="amber" />,
+      subtitle: `${formatSampleSize(checkInMood)} check-ins`,
+      icon: Smile,
+      tone: 'amber',
     },
     {
-      isPending: reframing.value === undefined,
+      value: reframing.value,
       title: 'After you reframe',
-      requirement: `${formatSampleSize(reframing)} entries with an emotion rated again`,
-      badge: <IconBadge icon={Scale} tone="blue" />,
+      subtitle: `${formatSampleSize(reframing)} entries rated a second time`,
+      icon: Scale,
+      tone: 'blue',
     },
     {
-      isPending: helpfulExercises.length === 0,
+      value: helpfulExercises[0],
       title: 'What helps you most',
-      requirement: `An exercise that lifts your mood over ${MIN_SAMPLE_SIZE} rated sessions`,
-      badge: <IconBadge icon={Sprout} tone="green" />,
+      subtitle: `An exercise that lifts your mood across ${MIN_SAMPLE_SIZE} rated sessions`,
+      icon: Sprout,
+      tone: 'green',
     },
-  ].filter(({ isPending }) => isPending);
-  if (figures.length === 0) return null;
+  ] as const;
+  const pendingFigures = figures.filter(({ value }) => value === undefined);
+  if (pendingFigures.length === 0) return null;
 
   return (
-    <FigureCard
-      title="Still to come"
-      subtitle="One or two records can mislead, so these wait for three"
-    >
-      {figures.map(({ title, requirement, badge }) => (
-        <Row key={title} accessible gap="md">
-          {badge}
-          <Column fill>
-            <Text variant="captionStrong">{title}</Text>
-            <Text variant="caption" color="textSecondary">
-              {requirement}
-            </Text>
-          </Column>
-        </Row>
+    <ListGroup title="Still to come">
+      {pendingFigures.map(({ value, ...row }) => (
+        <SummaryRow key={row.title} {...row} />
       ))}
-    </FigureCard>
+    </ListGroup>
   );
 }

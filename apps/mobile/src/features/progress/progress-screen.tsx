@@ -13,10 +13,11 @@ import { ProgressEmptyState, ProgressSkeleton } from './progress-states';
 import { TotalTiles } from './total-tiles';
 import { WeeklyCharts } from './weekly-charts';
 import { LoadFailure } from '../../components/load-failure';
+import { useFocusedQuery } from '../../components/use-focused-query';
 import { useToday } from '../../services/use-clock';
 import { loadProgressSummary } from '../../storage/progress';
 import { tables } from '../../storage/tables';
-import { useStorageQuery, type StorageQuery } from '../../storage/use-storage-query';
+import { type StorageQuery } from '../../storage/use-storage-query';
 import { FadeIn } from '../../ui/fade-in';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
@@ -52,7 +53,7 @@ export function ProgressScreen(): ReactElement {
     }),
     [today],
   );
-  const { status, data: summary, retry } = useStorageQuery(query);
+  const { status, data: summary, retry } = useFocusedQuery(query);
   const exportButton = (
     <IconButton icon={Share} label="Export journal" onPress={() => router.navigate('/export')} />
   );

@@ -29,13 +29,13 @@ export function ProgressSkeleton(): ReactElement {
 /** For a period with no records. Someone with earlier records can still reach them. */
 export function ProgressEmptyState(): ReactElement {
   const { status, data: activity } = useActivity();
-  if (status === 'loading') return <ProgressSkeleton />;
+  if (status === 'loading' && !activity) return <ProgressSkeleton />;
   const hasOtherRecords = activity?.lastUseDate !== undefined;
   return (
     <>
       <EmptyState
         scene="progress"
-        title={hasOtherRecords ? 'Pick up whenever you like' : 'See what helps you'}
+        title={hasOtherRecords ? 'Ready when you are' : 'See what helps you'}
         message="Exercises, journal entries and check-ins build a picture here. It’s all worked out on this phone."
         action={{ label: 'Find an exercise', onPress: () => router.dismissTo('/exercises') }}
       />

@@ -1,13 +1,10 @@
 import { useMemo } from 'react';
 
+import { useFocusedQuery } from '../../components/use-focused-query';
 import { useToday } from '../../services/use-clock';
 import { loadActivity, type Activity } from '../../storage/activity';
 import { tables } from '../../storage/tables';
-import {
-  useStorageQuery,
-  type QueryResult,
-  type StorageQuery,
-} from '../../storage/use-storage-query';
+import { type QueryResult, type StorageQuery } from '../../storage/use-storage-query';
 
 const activityTables = [
   tables.entries,
@@ -23,5 +20,5 @@ export function useActivity(): QueryResult<Activity> {
     () => ({ tables: activityTables, load: (storage) => loadActivity(storage, today) }),
     [today],
   );
-  return useStorageQuery(query);
+  return useFocusedQuery(query);
 }

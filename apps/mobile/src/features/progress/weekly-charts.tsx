@@ -35,8 +35,8 @@ export function WeeklyCharts({ summary }: { summary: ProgressSummary }): ReactEl
       {moodChange.value !== undefined && (
         <ChartCard
           title="Average mood change"
-          subtitle={`${describeMoodChange(moodChange)} rated before and after`}
-          legend="In brackets: sessions rated. A week needs three."
+          subtitle={describeMoodChange(moodChange)}
+          legend="From before an exercise to after, out of 10. Brackets show sessions rated; a week needs three."
           weeks={weeks}
           describeWeek={(week) => describeMoodChange(week.moodChange)}
         >
