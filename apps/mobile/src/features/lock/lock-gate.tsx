@@ -6,6 +6,7 @@ import { useLockController } from './lock-provider';
 import { LockScreen } from './lock-screen';
 import { useIsLocked } from './use-is-locked';
 import { ServicesContext, useServices } from '../../services/services';
+import { useAppStatus } from '../../services/use-device-state';
 import { layoutStyles } from '../../ui/layout';
 
 /** Covers `children` while the app is locked. They stay mounted, so unsaved text is kept. */
@@ -13,6 +14,8 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
   const services = useServices();
   const controller = useLockController();
   const isLocked = useIsLocked();
+  // Backs up iOS's app-switcher blur, which is skipped if the user leaves just after returning.
+  const isInBackground = useAppStatus() === 'background';
   const lockAwareServices = useMemo(
     () => createLockAwareServices(services, controller),
     [services, controller],
@@ -22,7 +25,7 @@ export function LockGate({ children }: PropsWithChildren): ReactElement {
       <View
         collapsable={false}
         aria-hidden={isLocked}
-        style={[layoutStyles.fill, isLocked && styles.hidden]}
+        style={[layoutStyles.fill, (isLocked || isInBackground) && styles.hidden]}
       >
         <ServicesContext value={lockAwareServices}>{children}</ServicesContext>
       </View>

@@ -7,12 +7,14 @@ import { ListRow } from '../../ui/list-row';
 
 export function ReminderRow(): ReactElement {
   const { activeTime = 'Off', isPermissionDenied, hasFailed } = useReminder();
+  const failure = hasFailed ? 'Your phone didn’t accept the last change.' : undefined;
+  const problem = isPermissionDenied ? 'Notifications are off in your phone’s settings.' : failure;
   return (
     <ListRow
       icon={Bell}
       title="Daily reminder"
-      subtitle={isPermissionDenied ? 'Notifications are off in your phone’s settings.' : undefined}
-      value={hasFailed ? 'Needs a look' : activeTime}
+      subtitle={problem}
+      value={problem ? undefined : activeTime}
       onPress={() => router.navigate('/reminder')}
     />
   );

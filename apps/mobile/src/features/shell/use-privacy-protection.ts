@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../services/services';
 import { useAppStatus } from '../../services/use-device-state';
@@ -7,10 +7,15 @@ import { useAppStatus } from '../../services/use-device-state';
 export function usePrivacyProtection(): void {
   const { display, files } = useServices();
   const isAppActive = useAppStatus() === 'active';
+  const isProtected = useRef(false);
 
   useEffect(() => {
+    if (!isAppActive || isProtected.current) return;
+    isProtected.current = true;
     // The call needs a visible window. After a failure, the next return to the app retries it.
-    if (isAppActive) display.hideFromAppSwitcher().catch(() => undefined);
+    display.hideFromAppSwitcher().catch(() => {
+      isProtected.current = false;
+    });
   }, [display, isAppActive]);
 
   useEffect(() => {

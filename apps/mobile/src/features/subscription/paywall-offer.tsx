@@ -14,10 +14,13 @@ import { Illustration } from '../../ui/illustrations/illustration';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 
-const HERO_HEIGHT_RATIO = 0.25;
+// Below this window height, the plans come before the benefits so that they are in view.
+const COMPACT_HEIGHT = 740;
 
 export function PaywallOffer({ reasonText }: { reasonText: string | undefined }): ReactElement {
-  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
+  const { height } = useWindowDimensions();
+  const isCompact = height < COMPACT_HEIGHT;
+  const heroHeight = height * (isCompact ? 0.22 : 0.28);
   const plansQuery = usePlans();
   const { runningOperation, incompleteOutcome, buyPlan, restorePurchases, checkPurchase } =
     usePurchases();
@@ -58,10 +61,10 @@ export function PaywallOffer({ reasonText }: { reasonText: string | undefined })
         </>
       }
     >
-      <Text variant="title">Go further with Premium</Text>
+      <Text variant={isCompact ? 'heading' : 'title'}>Go further with Premium</Text>
       {incompleteOutcome && <IncompletePurchaseNotice outcome={incompleteOutcome} />}
       {!incompleteOutcome && reasonText && <Text color="textSecondary">{reasonText}</Text>}
-      <PremiumBenefits />
+      {!isCompact && <PremiumBenefits />}
       {!incompleteOutcome && (
         <PlanPicker
           query={plansQuery}
@@ -70,6 +73,7 @@ export function PaywallOffer({ reasonText }: { reasonText: string | undefined })
           onChange={setSelectedPlanId}
         />
       )}
+      {isCompact && <PremiumBenefits />}
       <Text variant="footnote" color="textSecondary" align="center">
         Panic help and your journal are always free.
       </Text>

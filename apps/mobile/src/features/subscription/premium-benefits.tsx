@@ -4,16 +4,17 @@ import type { ReactElement } from 'react';
 import { Icon } from '../../ui/icon';
 import { Column, layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/tokens';
 
 const benefits = [
   'Every exercise, in all five areas',
-  'Talk to the AI guide whenever you need',
+  'The AI guide, whenever you need',
   'An analysis for any journal entry',
 ];
 
 export function PremiumBenefits(): ReactElement {
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={{ paddingVertical: spacing.xs }}>
       {benefits.map((benefit) => (
         <Row key={benefit} gap="sm">
           <Icon icon={Check} color="primary" />

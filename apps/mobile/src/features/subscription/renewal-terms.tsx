@@ -46,8 +46,8 @@ export function RenewalTerms({ planId }: { planId: PlanId }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The touch targets overlap the text above, which keeps the footer short.
-  links: { marginTop: -spacing.sm },
+  // The touch targets overlap the text above and the padding below, which keeps the footer short.
+  links: { marginVertical: -spacing.sm },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: spacing.md },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -51,6 +51,16 @@ describe('Delete all data (acceptance check 11)', () => {
     expect(app.getPathname()).toBe('/onboarding');
   });
 
+  it('starts from Home after that onboarding', async () => {
+    const app = await renderWithRecords();
+    await deleteAllData();
+
+    for (const name of ['Continue', 'Continue', 'Continue', 'I understand', 'Continue'])
+      await pressButton(name);
+
+    expect(app.getPathname()).toBe('/');
+  });
+
   it('makes a new anonId', async () => {
     const app = await renderWithRecords();
     const [{ anonId: previousAnonId }] = await app.readRecords(tables.settings);

@@ -86,8 +86,11 @@ describe('the daily reminder', () => {
   });
 
   it('can be retried after scheduling fails', async () => {
-    const { fakes } = await renderReminder('granted');
-    jest.spyOn(fakes.reminders, 'scheduleReminder').mockRejectedValueOnce(new Error('Refused'));
+    const { fakes } = await renderApp({
+      url: '/reminder',
+      configureFakes: ({ reminders }) =>
+        jest.spyOn(reminders, 'scheduleReminder').mockRejectedValueOnce(new Error('Refused')),
+    });
     await setSwitch(SWITCH_NAME, true);
 
     await pressButton('Try again');

@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { FakeServices } from '../../../dev/fakes/create-fake-services';
 import type { ShortcutId } from '../../../src/services/device';
+import { replayAppStatuses } from '../../support/app-status';
 import { applyChange } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
@@ -57,13 +59,40 @@ describe('a tap on the reminder', () => {
       await applyChange(app.fakes.reminders.emitTap);
 
       expect(app.getPathname()).toBe('/');
-      expect(router.canGoBack()).toBe(false);
     },
   );
+
+  it('closes the screens above the tabs', async () => {
+    const { fakes } = await renderApp({ url: '/terms' });
+
+    await applyChange(fakes.reminders.emitTap);
+
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  it('opens Home at a cold start', async () => {
+    await renderApp({
+      configureFakes: ({ reminders }) =>
+        jest.spyOn(reminders, 'addTapListener').mockImplementationOnce((listener) => {
+          listener();
+          return () => undefined;
+        }),
+    });
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
 });
 
-describe('start-up', () => {
-  it('hides the app from the app switcher with the lock off', async () => {
+describe('with the lock off, the app', () => {
+  it('draws no private screen in the background', async () => {
+    const { fakes } = await renderApp({ url: '/settings' });
+
+    await replayAppStatuses(fakes, 'background');
+
+    expect(screen.getByText('Free plan')).not.toBeVisible();
+  });
+
+  it('hides from the app switcher', async () => {
     const { fakes } = await renderApp();
 
     expect(fakes.deviceLog.isHiddenFromAppSwitcher).toBe(true);

@@ -72,6 +72,15 @@ describe('a render error', () => {
     expect(app.getPathname()).toBe('/');
   });
 
+  it('in Panic help does not trap the user there', async () => {
+    await renderApp({ configureFakes: ({ display }) => (display.keepAwake = throwRenderError) });
+    await pressButton(/^Panic help/);
+
+    await pressButton('Try again');
+
+    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  });
+
   it('in the root layout shows a running pacer', async () => {
     await renderApp({ configureFakes: breakRootLayout });
 
