@@ -22,11 +22,20 @@ const records = {
 
 defineScenes(
   'crisis sheet with contacts',
-  { url: '/panic', records },
+  { url: '/settings', records },
   async (page, recordScene) => {
     await pressButton(page, 'Crisis resources');
     await waitForText(page, 'Call my sister');
     await recordScene('crisis-contacts');
+
+    await page.evaluate(() => {
+      window.open = () => {
+        throw new Error('No app handles the URL');
+      };
+    });
+    await pressButton(page, /^Call my sister/);
+    await waitForText(page, 'The call didn’t start');
+    await recordScene('crisis-call-failed');
 
     await pressButton(page, 'Open my safety plan');
     await waitForText(page, 'My warning signs');

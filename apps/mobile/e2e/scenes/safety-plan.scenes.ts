@@ -51,3 +51,16 @@ defineScenes(
     await recordScene('safety-plan-contact-edit');
   },
 );
+
+for (const [state, fault] of [
+  ['loading', 'hang'],
+  ['load-failed', 'fail'],
+] as const) {
+  defineScenes(`safety-plan ${state}`, { url: '/settings' }, async (page, recordScene) => {
+    await waitForText(page, 'Safety plan and contacts');
+    await page.evaluate((read) => (globalThis.fakes.databaseFile.faults.read = read), fault);
+    await pressButton(page, 'Safety plan and contacts');
+    await page.getByText('Seven steps, in my words').scrollIntoViewIfNeeded();
+    await recordScene(`safety-plan-${state}`);
+  });
+}

@@ -1,5 +1,7 @@
 import type { BreathingPattern } from '../exercises';
 
+export const PANIC_PATTERN: BreathingPattern = { in: 4, hold: 2, out: 6 };
+
 const breathingPhases = ['in', 'hold', 'out', 'holdAfterExhale'] as const;
 export type BreathingPhase = (typeof breathingPhases)[number];
 

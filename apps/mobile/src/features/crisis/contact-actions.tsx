@@ -27,17 +27,21 @@ export function ContactActions({ contact, isPrimary }: ContactActionsProps): Rea
   const foreground = isPrimary ? 'onPrimary' : 'primary';
   const backgroundColor = isPrimary ? colors.primary : colors.primaryContainer;
 
-  function openContactUrl(method: ContactMethod): void {
+  async function openContactUrl(method: ContactMethod): Promise<void> {
     const url = buildContactUrl(method, contact.phoneNumber);
     setFailedMethod(url ? undefined : method);
-    if (url) links.openUrl(url).catch(() => setFailedMethod(method));
+    try {
+      if (url) await links.openUrl(url);
+    } catch {
+      setFailedMethod(method);
+    }
   }
 
   return (
     <Column gap="sm">
       <Row gap="sm">
         <Touchable
-          onPress={() => openContactUrl('call')}
+          onPress={() => void openContactUrl('call')}
           style={[styles.callButton, { backgroundColor }]}
         >
           <Icon icon={Phone} color={foreground} />
@@ -53,7 +57,7 @@ export function ContactActions({ contact, isPrimary }: ContactActionsProps): Rea
           label={`Text ${contact.name}`}
           variant="tonal"
           size={BUTTON_HEIGHT}
-          onPress={() => openContactUrl('text')}
+          onPress={() => void openContactUrl('text')}
         />
       </Row>
       {failedMethod && (

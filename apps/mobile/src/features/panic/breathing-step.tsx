@@ -1,4 +1,9 @@
-import { calculateBreathingState, calculateCycleSeconds, type BreathingPhase } from '@cbt/core';
+import {
+  calculateBreathingState,
+  calculateCycleSeconds,
+  PANIC_PATTERN,
+  type BreathingPhase,
+} from '@cbt/core';
 import { useEffect, type ReactElement } from 'react';
 
 import { BreathingPacer } from '../../components/breathing-pacer';
@@ -7,7 +12,6 @@ import { Column, layoutStyles } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { useIsCrisisSheetOpen } from '../crisis/crisis-sheet-provider';
 
-const PANIC_PATTERN = { in: 4, hold: 2, out: 6 };
 const RESERVED_HEIGHT = 384;
 
 const phaseHints: Record<BreathingPhase, string> = {

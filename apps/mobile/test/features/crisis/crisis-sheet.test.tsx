@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { applyChange, enterText, pressButton, pressControl } from '../../support/interactions';
 import { renderApp, type RenderAppOptions } from '../../support/render-app';
+import { relockApp, renderUnlockedApp, unlockApp } from '../lock/render-with-lock';
 
 const records = {
   crisisContacts: [buildCrisisContact({ name: 'Maya', phoneNumber: '07700 900123' })],
@@ -132,7 +133,48 @@ describe('Crisis sheet', () => {
   });
 });
 
+describe('Crisis sheet outside Panic help', () => {
+  it('opens Panic help on Breathe with me', async () => {
+    const app = await openCrisisSheet({ url: '/settings' });
+
+    await pressButton('Breathe with me');
+
+    expect(app.getPathname()).toBe('/panic');
+  });
+
+  it('leads from the plan to the screen that edits it', async () => {
+    const app = await openCrisisSheet({ url: '/settings', records });
+
+    await pressButton('Open my safety plan');
+    await pressButton('Edit my plan');
+
+    expect(app.getPathname()).toBe('/safety-plan');
+  });
+});
+
 describe('Crisis sheet while the app is locked', () => {
+  it('hides a plan that was open over Panic help when the app locked', async () => {
+    const { fakes } = await renderUnlockedApp({ records });
+    for (const name of [/^Panic help/, 'Crisis resources', 'Open my safety plan'])
+      await pressButton(name);
+
+    await relockApp(fakes);
+
+    expect(screen.queryByText('Walk along the canal')).not.toBeOnTheScreen();
+  });
+
+  it('keeps a half-typed contact until the app is unlocked', async () => {
+    const { fakes } = await renderUnlockedApp({ url: '/settings' });
+    await pressButton('Crisis resources');
+    await pressButton('Add someone to call');
+    await enterText('Name', 'Sam');
+
+    await relockApp(fakes);
+    await unlockApp(fakes);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Sam');
+  });
+
   it('hides the contacts and the plan by default', async () => {
     await openLockedCrisisSheet(false, { records });
 
