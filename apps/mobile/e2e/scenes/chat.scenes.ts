@@ -57,6 +57,15 @@ async function sendMessage(page: Page, text: string) {
   await pressButton(page, 'Send');
 }
 
+/** Scrolls in steps of `deltaY`, through as many pages as it takes. */
+async function scrollToText(page: Page, text: string, deltaY: number) {
+  await page.mouse.move(200, 300);
+  await expect(async () => {
+    await page.mouse.wheel(0, deltaY);
+    await expect(page.getByText(text)).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [100], timeout: 90_000 });
+}
+
 defineScenes('chat first use', { url: '/ai' }, async (page, recordScene) => {
   await waitForText(page, 'Talk it through');
   await recordScene('chat-list-empty');
@@ -88,6 +97,25 @@ defineScenes('chat list', { url: '/ai', records: { conversations } }, async (pag
   await waitForText(page, 'Delete this conversation?');
   await recordScene('chat-list-delete');
 });
+
+defineScenes(
+  'chat many conversations',
+  {
+    url: '/ai',
+    records: {
+      conversations: Array.from({ length: 70 }, (_, index) =>
+        buildConversation({
+          title: `Conversation ${index}`,
+          lastMessageAt: subHours(TEST_NOW, index * 640).toISOString(),
+        }),
+      ),
+    },
+  },
+  async (page, recordScene) => {
+    await scrollToText(page, 'Conversation 69', 1500);
+    await recordScene('chat-list-oldest');
+  },
+);
 
 defineScenes('chat replies', chatOptions, async (page, recordScene) => {
   await pressButton(page, 'Make a mini-plan');
@@ -126,12 +154,22 @@ defineScenes('chat failures', chatOptions, async (page, recordScene) => {
   });
   await pressButton(page, 'Send');
   await waitForText(page, '2 free messages left today');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeEnabled();
   await recordScene('chat-crisis-reply');
   await enterMessage(page, 'And then there is everything else. '.repeat(60));
   await recordScene('chat-too-long');
-  await sendMessage(page, 'My sister is on her way.');
-  await waitForText(page, 'That sounds tiring to carry.');
-  await page.evaluate(() => (fakes.databaseFile.faults.write = 'fail'));
+  await page.evaluate(() => {
+    fakes.aiClient.chat = async () => {
+      fakes.databaseFile.faults.write = 'fail';
+      return {
+        crisis: false,
+        reply: 'That is a hard picture to hold. What happens next?',
+        cards: [],
+      };
+    };
+  });
+  await enterMessage(page, '');
+  await pressButton(page, 'Retry');
   await waitForText(page, 'Save reply');
   await recordScene('chat-reply-unsaved');
 });
@@ -153,11 +191,7 @@ defineScenes(
   async (page, recordScene) => {
     await expect(page.getByText('Message 99.')).toBeInViewport({ ratio: 1 });
     await recordScene('chat-long');
-    await page.mouse.move(200, 300);
-    await expect(async () => {
-      await page.mouse.wheel(0, -1500);
-      await expect(page.getByText('Message 0.')).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [100], timeout: 60_000 });
+    await scrollToText(page, 'Message 0.', -1500);
     await pressButton(page, 'Make a mini-plan');
     await expect(page.getByRole('button', { name: 'Save plan' })).toBeInViewport({ ratio: 1 });
   },

@@ -53,6 +53,7 @@ export function getPlanTitle(plan: MiniPlan): string {
 
 export function formatPlanProgress(plan: MiniPlan): string {
   if (plan.steps.length === 0) return 'No steps yet';
+  if (isPlanFinished(plan)) return 'Every step done';
   const stepCountLabel = formatCount(plan.steps.length, 'step');
   const doneCount = countDoneSteps(plan);
   return doneCount === 0 ? stepCountLabel : `${doneCount} of ${stepCountLabel} done`;

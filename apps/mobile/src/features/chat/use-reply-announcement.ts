@@ -4,17 +4,19 @@ import { useEffect, useRef } from 'react';
 import { useServices } from '../../services/services';
 import { tables } from '../../storage/tables';
 import { useLoadedRecord } from '../../storage/use-records';
+import { useIsCrisisSheetOpen } from '../crisis/crisis-sheet-provider';
 import { useIsLocked } from '../lock/use-is-locked';
 
 /**
- * Has the screen reader speak each reply that arrives after `messageIds` first loads. A reply is
- * private, so it waits while the lock or another screen covers the chat.
+ * Has the screen reader speak each reply that arrives after `messageIds` first loads. The reply
+ * waits while the lock, the Crisis sheet or another screen covers the chat.
  */
 export function useReplyAnnouncement(messageIds: string[] | undefined): void {
   const { accessibility } = useServices();
   const isFocused = useIsFocused();
   const isLocked = useIsLocked();
-  const isVisible = messageIds !== undefined && isFocused && !isLocked;
+  const isCrisisSheetOpen = useIsCrisisSheetOpen();
+  const isVisible = messageIds !== undefined && isFocused && !isLocked && !isCrisisSheetOpen;
   const lastId = messageIds?.at(-1) ?? '';
   const lastMessage = useLoadedRecord(tables.messages, lastId);
   const replyText = lastMessage?.role === 'assistant' ? lastMessage.text : undefined;

@@ -12,8 +12,6 @@ import { StepProgress } from '../../ui/step-progress';
 import { Text } from '../../ui/text';
 import { useHaptics } from '../../ui/use-haptics';
 
-const COMPLETION_TITLE = 'Every step done';
-
 /** Marks the moment at which the last step is ticked, but not the opening of a finished plan. */
 function useCompletionFeedback(isFinished: boolean): void {
   const { accessibility } = useServices();
@@ -22,7 +20,7 @@ function useCompletionFeedback(isFinished: boolean): void {
   useEffect(() => {
     if (isFinished && !wasFinished.current) {
       playCue('success');
-      accessibility.announceText(COMPLETION_TITLE);
+      accessibility.announceText('Plan finished');
     }
     wasFinished.current = isFinished;
   }, [accessibility, playCue, isFinished]);
@@ -36,9 +34,7 @@ export function PlanProgress({ plan }: { plan: MiniPlan }): ReactElement {
     <Card tone={isFinished ? 'green' : undefined}>
       <Row gap="md">
         <Column fill>
-          <Text variant="bodyStrong">
-            {isFinished ? COMPLETION_TITLE : formatPlanProgress(plan)}
-          </Text>
+          <Text variant="bodyStrong">{formatPlanProgress(plan)}</Text>
           <Text variant="caption" color="textSecondary">
             {isFinished ? 'You saw it through.' : 'Go at your own pace.'}
           </Text>

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PlanLoader } from './plan-loader';
 import { PlanProgress } from './plan-progress';
@@ -24,12 +24,9 @@ import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { radii } from '../../ui/tokens';
 
-const PICTURE_HEIGHT_RATIO = 0.2;
-
 function PlanChecklist({ plan }: { plan: MiniPlan }): ReactElement {
   const storage = useStorage();
   const { clock } = useServices();
-  const pictureHeight = useWindowDimensions().height * PICTURE_HEIGHT_RATIO;
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const scene = isPlanFinished(plan) ? 'progress' : 'plan';
   const openEditor = (): void => router.navigate(`/plan/${plan.id}/edit`);
@@ -40,9 +37,8 @@ function PlanChecklist({ plan }: { plan: MiniPlan }): ReactElement {
 
   async function deletePlan(): Promise<void> {
     setIsConfirmingDeletion(false);
-    if (!(await confirmWrite(deleteMiniPlan(storage, plan.id)))) return;
-    showToast('success', 'Plan deleted');
     navigateBack();
+    if (await confirmWrite(deleteMiniPlan(storage, plan.id))) showToast('success', 'Plan deleted');
   }
 
   const actions = (
@@ -55,7 +51,7 @@ function PlanChecklist({ plan }: { plan: MiniPlan }): ReactElement {
   return (
     <Screen header={<Header title="Mini-plan" titleAlign="left" actions={actions} />}>
       <FadeIn key={scene}>
-        <Illustration scene={scene} style={[styles.picture, { height: pictureHeight }]} />
+        <Illustration scene={scene} style={styles.picture} />
       </FadeIn>
       <Text variant="title">{getPlanTitle(plan)}</Text>
       {plan.steps.length > 0 ? (
@@ -83,4 +79,4 @@ export function PlanScreen(): ReactElement {
   return <PlanLoader renderPlan={(plan) => <PlanChecklist plan={plan} />} />;
 }
 
-const styles = StyleSheet.create({ picture: { borderRadius: radii.card } });
+const styles = StyleSheet.create({ picture: { aspectRatio: 1.8, borderRadius: radii.card } });

@@ -23,7 +23,7 @@ interface ComposerProps {
 
 const FIELD_HEIGHT = 50;
 
-// At a larger scale the placeholder wraps, and the field shows only two lines of a message.
+// At a larger scale the field would show only two lines of a message.
 const MAX_FONT_SCALE = 1.5;
 
 function QuickActionChips(): ReactElement {
@@ -79,7 +79,7 @@ export function Composer({ conversation, hasQuickActions }: ComposerProps): Reac
         />
       </Row>
       <CharacterCount length={text.length} limit={MAX_MESSAGE_LENGTH} />
-      {isTooLong && <FieldError message="Too long for one message." />}
+      {isTooLong && <FieldError message="Too long to send." />}
       {isOnline && !isFlagged && !isTooLong && <RemainingMessages />}
     </>
   );

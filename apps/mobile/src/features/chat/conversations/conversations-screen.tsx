@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ConversationOverlay, type OverlayState } from './conversation-overlay';
@@ -47,6 +47,8 @@ export function ConversationsScreen(): ReactElement {
   const conversations = usePagedRecordIds(tables.conversations, allConversationsSelection);
   const { status, data: ids, retry, loadNextPage } = conversations;
   const [overlay, setOverlay] = useState<OverlayState>();
+  const listRef = useRef<FlashListRef<string>>(null);
+  useScrollToTop(listRef);
   const header = <TabHeader title="AI guide" />;
 
   if (!ids?.length) {
@@ -76,6 +78,7 @@ export function ConversationsScreen(): ReactElement {
       footer={<Button {...newConversationAction} style={styles.mainAction} />}
     >
       <FlashList
+        ref={listRef}
         data={ids}
         keyExtractor={(id) => id}
         // The key stops a recycled row from staying swiped open for another conversation.

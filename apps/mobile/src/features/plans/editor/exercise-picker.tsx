@@ -17,12 +17,17 @@ interface ExercisePickerProps {
   onSelect: (exercise: Exercise | undefined) => void;
 }
 
+// Each row draws a vector picture, and mounting the whole catalogue would delay the sheet.
+const INITIAL_ROW_COUNT = 13;
+
 export function ExercisePicker({ selectedId, onSelect }: ExercisePickerProps): ReactElement {
   const isPremium = useIsPremium();
   const [searchText, setSearchText] = useState('');
+  const [isExpanded, setIsExpanded] = useState(false);
   const matches = searchExercises(searchText);
   const unlockedMatches = matches.filter((exercise) => canOpenExercise(exercise, isPremium));
   const lockedMatches = matches.filter((exercise) => !canOpenExercise(exercise, isPremium));
+  const rowCount = isExpanded ? matches.length : INITIAL_ROW_COUNT;
 
   return (
     <>
@@ -42,7 +47,7 @@ export function ExercisePicker({ selectedId, onSelect }: ExercisePickerProps): R
         </Text>
       ) : (
         <ListGroup>
-          {[...unlockedMatches, ...lockedMatches].map((exercise) => (
+          {[...unlockedMatches, ...lockedMatches].slice(0, rowCount).map((exercise) => (
             <ExerciseRow
               key={exercise.id}
               exercise={exercise}
@@ -51,6 +56,9 @@ export function ExercisePicker({ selectedId, onSelect }: ExercisePickerProps): R
             />
           ))}
         </ListGroup>
+      )}
+      {rowCount < matches.length && (
+        <Button label="Show all exercises" variant="plain" onPress={() => setIsExpanded(true)} />
       )}
     </>
   );

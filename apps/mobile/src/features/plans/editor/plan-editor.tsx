@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { StepEditor } from './step-editor';
 import { usePlanEditor, type SavePlan } from './use-plan-editor';
 import { SaveFailureNotice } from '../../../components/save-failure';
+import type { SaveStatus } from '../../../storage/autosaver';
 import { Button } from '../../../ui/button';
 import { Header } from '../../../ui/header';
 import { Column } from '../../../ui/layout';
@@ -22,6 +23,13 @@ interface PlanEditorProps {
   onDone: () => void;
 }
 
+const saveStatusLabels: Record<SaveStatus, string> = {
+  idle: '',
+  saving: 'Saving…',
+  saved: 'Saved',
+  failed: 'Not saved',
+};
+
 export function PlanEditor({ title, plan, savePlan, onDone }: PlanEditorProps): ReactElement {
   const { form, errors, saveStatus, changeTitle, stepActions, retrySave, submitForm } =
     usePlanEditor(plan, savePlan);
@@ -34,27 +42,27 @@ export function PlanEditor({ title, plan, savePlan, onDone }: PlanEditorProps): 
     checkForCrisis(form.title, ...form.steps.map((step) => step.text));
     if (await submitForm()) return onDone();
     setIsFinishing(false);
+    // The notice of a failed save and the first errors are at the top.
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const savedLabel = saveStatus === 'saved' && (
-    <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-      Saved
+  const saveStatusLabel = (
+    <Text
+      variant="caption"
+      color={saveStatus === 'failed' ? 'danger' : 'textSecondary'}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+    >
+      {saveStatusLabels[saveStatus]}
     </Text>
   );
 
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<Header title={title} actions={savedLabel} />}
-      footer={
-        saveStatus === 'failed' ? (
-          <SaveFailureNotice onRetry={retrySave} />
-        ) : (
-          <Button label="Done" isBusy={isFinishing} onPress={() => void finishEditing()} />
-        )
-      }
+      header={<Header title={title} titleAlign="left" actions={saveStatusLabel} />}
+      footer={<Button label="Done" isBusy={isFinishing} onPress={() => void finishEditing()} />}
     >
+      {saveStatus === 'failed' && <SaveFailureNotice onRetry={retrySave} />}
       <TextField
         label="What is this plan for?"
         labelVariant="heading"
