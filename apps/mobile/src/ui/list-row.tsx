@@ -101,6 +101,7 @@ export function SwitchRow({ isOn, onChange, disabled, ...content }: SwitchRowPro
       <RowContent {...content} />
       <View>
         <Switch
+          accessible
           accessibilityLabel={content.title}
           value={isOn}
           disabled={disabled}
