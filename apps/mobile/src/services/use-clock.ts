@@ -12,14 +12,23 @@ export function useClockValue<Value extends string | number | boolean>(
   const { clock, appStatus } = useServices();
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const interval = setInterval(onChange, POLL_INTERVAL_MS);
+      let timer: ReturnType<typeof setTimeout>;
+      // Polls are aligned with the clock, so that one of them falls on midnight.
+      function schedulePoll(): void {
+        const delayMs = POLL_INTERVAL_MS - (clock.now().getTime() % POLL_INTERVAL_MS);
+        timer = setTimeout(() => {
+          schedulePoll();
+          onChange();
+        }, delayMs);
+      }
+      schedulePoll();
       const unsubscribe = appStatus.subscribe(onChange);
       return () => {
-        clearInterval(interval);
+        clearTimeout(timer);
         unsubscribe();
       };
     },
-    [appStatus],
+    [appStatus, clock],
   );
   return useSyncExternalStore(subscribe, () => selectValue(clock.now()));
 }
