@@ -3,7 +3,6 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DistortionBadge } from './distortion-badge';
 import { DistortionSummary } from './distortion-summary';
 import { LabelledCard } from './labelled-card';
 import { Icon } from '../ui/icon';
@@ -33,12 +32,8 @@ export function DistortionList({ distortions }: { distortions: Distortion[] }): 
         ))}
       </ListGroup>
       {openDistortion && (
-        <Sheet
-          isOpen
-          title={openDistortion.title}
-          badge={<DistortionBadge distortionId={openDistortion.id} size={52} />}
-          onClose={() => setOpenDistortion(undefined)}
-        >
+        <Sheet isOpen title="Thinking pattern" onClose={() => setOpenDistortion(undefined)}>
+          <DistortionSummary distortion={openDistortion} />
           <Text>{openDistortion.explanation}</Text>
           <LabelledCard label="It can sound like">
             <Text variant="quote">{quoteThought(openDistortion.example)}</Text>

@@ -7,7 +7,7 @@ import { Text } from '../ui/text';
 
 interface DistortionSummaryProps {
   distortion: Distortion;
-  trailing: ReactNode;
+  trailing?: ReactNode;
 }
 
 // "Overgeneralising" must fit beside the badge on a 320-point screen.

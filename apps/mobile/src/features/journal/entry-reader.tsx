@@ -77,7 +77,12 @@ export function EntryReader({ entry }: { entry: JournalEntry }): ReactElement {
     <>
       {!isAnalysed && <AnalysisAvailability />}
       <Row gap="sm" align="stretch">
-        <Button label="Edit" variant="tonal" onPress={() => router.navigate(editorPath)} />
+        <Button
+          label="Edit"
+          variant="tonal"
+          onPress={() => router.navigate(editorPath)}
+          style={styles.editButton}
+        />
         <Button
           label={isAnalysed ? 'Open analysis' : 'Analyse with AI'}
           icon={Sparkles}
@@ -121,4 +126,7 @@ export function EntryReader({ entry }: { entry: JournalEntry }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ mainButton: { flex: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  editButton: { minWidth: 70, paddingHorizontal: spacing.md },
+  mainButton: { flex: 1, paddingHorizontal: spacing.sm },
+});
