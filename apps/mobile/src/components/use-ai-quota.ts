@@ -9,12 +9,14 @@ import {
 import { useIsPremium } from './use-is-premium';
 import { useServices } from '../services/services';
 import { useToday } from '../services/use-clock';
-import { updateSettings, useSettings } from '../storage/settings';
+import { getSettings, updateSettings, useSettings } from '../storage/settings';
 import { useStorage } from '../storage/storage-provider';
 
 export interface AiQuota {
   /** `undefined` for a subscriber. */
   remainingCount: number | undefined;
+  /** Reads the clock when called, because `remainingCount` lags midnight by up to 30 seconds. */
+  isExhausted: () => boolean;
   /** Counts one request that succeeded. */
   recordUsage: () => void;
   /** Adopts the server's verdict that the free quota is used up. */
@@ -43,6 +45,8 @@ export function useAiQuota(kind: QuotaKind): AiQuota {
 
   return {
     remainingCount: isPremium ? undefined : Math.max(0, limit - usageCount),
+    isExhausted: () =>
+      !isPremium && getUsageCount(getSettings(storage), kind, toLocalDate(clock.now())) >= limit,
     recordUsage: () => addUsage(1),
     recordExhaustion: () => addUsage(limit),
   };

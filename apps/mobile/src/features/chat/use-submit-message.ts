@@ -22,7 +22,7 @@ export function useSubmitMessage(): (message: UnsequencedMessage) => Promise<boo
   const storage = useStorage();
   const { aiClient, clock } = useServices();
   const navigation = useNavigation();
-  const { remainingCount, recordUsage, recordExhaustion } = useAiQuota('message');
+  const { isExhausted, recordUsage, recordExhaustion } = useAiQuota('message');
   const requestConsent = useRequestAiConsent();
   const openCrisisSheet = useOpenCrisisSheet();
 
@@ -40,7 +40,7 @@ export function useSubmitMessage(): (message: UnsequencedMessage) => Promise<boo
   }
 
   return async (message) => {
-    if (remainingCount === 0) {
+    if (isExhausted()) {
       refuseOverLimit(message.crisis);
       return false;
     }
