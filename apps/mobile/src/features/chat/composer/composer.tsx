@@ -26,10 +26,12 @@ const FIELD_HEIGHT = 50;
 // At a larger scale the field would show only two lines of a message.
 const MAX_FONT_SCALE = 1.5;
 
-function QuickActionChips(): ReactElement {
+function QuickActionChips(): ReactElement | null {
+  const quickActions = useQuickActions();
+  if (quickActions.every((action) => action.disabled)) return null;
   return (
     <ChipScroller>
-      {useQuickActions().map(({ label, icon, disabled, onPress }) => (
+      {quickActions.map(({ label, icon, disabled, onPress }) => (
         <Chip key={label} label={label} icon={icon} disabled={disabled} onPress={onPress} />
       ))}
     </ChipScroller>

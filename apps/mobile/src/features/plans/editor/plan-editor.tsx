@@ -1,4 +1,9 @@
-import { MAX_PLAN_STEP_COUNT, MAX_PLAN_TITLE_LENGTH, type MiniPlan } from '@cbt/core';
+import {
+  MAX_PLAN_STEP_COUNT,
+  MAX_PLAN_STEP_LENGTH,
+  MAX_PLAN_TITLE_LENGTH,
+  type MiniPlan,
+} from '@cbt/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -42,8 +47,9 @@ export function PlanEditor({ title, plan, savePlan, onDone }: PlanEditorProps): 
     checkForCrisis(form.title, ...form.steps.map((step) => step.text));
     if (await submitForm()) return onDone();
     setIsFinishing(false);
-    // The notice of a failed save and the first errors are at the top.
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
+    // An over-long step shows its own error. Every other cause is explained at the top.
+    if (form.steps.every((step) => step.text.length <= MAX_PLAN_STEP_LENGTH))
+      scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   const saveStatusLabel = (
