@@ -17,6 +17,7 @@ import { useAnnouncement } from '../../services/use-announcement';
 import type { RestoreCounts, RestorePreview } from '../../storage/backup/restore-backup';
 import { useStorageState } from '../../storage/storage-provider';
 import { tables, type Table } from '../../storage/tables';
+import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-group';
 import { Notice } from '../../ui/notice';
 import type { Tone } from '../../ui/palettes';
@@ -27,6 +28,7 @@ interface RestorePreviewStepProps {
   createdAt: string;
   preview: RestorePreview;
   progressPercent: number | undefined;
+  onChooseFile: () => void;
   onRestore: () => void;
 }
 
@@ -54,6 +56,7 @@ export function RestorePreviewStep({
   createdAt,
   preview,
   progressPercent,
+  onChooseFile,
   onRestore,
 }: RestorePreviewStepProps): ReactElement {
   const { storage } = useStorageState();
@@ -95,6 +98,7 @@ export function RestorePreviewStep({
           />
         ))}
       </ListGroup>
+      <Button label="Choose another file" variant="plain" size="compact" onPress={onChooseFile} />
     </Screen>
   );
 }

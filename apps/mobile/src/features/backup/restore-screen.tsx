@@ -39,6 +39,7 @@ export function RestoreScreen({ onClose = navigateBack }: { onClose?: () => void
           createdAt={step.backup.manifest.createdAt}
           preview={step.preview}
           progressPercent={progressPercent}
+          onChooseFile={chooseFile}
           onRestore={() => confirmRestore(step.backup)}
         />
       );

@@ -88,6 +88,9 @@ export function ImportPreviewStep({
           <EntryExcerpt entry={entry} today={today} />
         </Card>
       ))}
+      {changeCount > 0 && (
+        <Button label="Choose another file" variant="plain" size="compact" onPress={onChooseFile} />
+      )}
     </Screen>
   );
 }
