@@ -94,8 +94,8 @@ defineScenes('progress when storage fails', {}, async (page, recordScene) => {
   await pressButton(page, /^Your week/);
   await waitForText(page, 'This didn’t load');
   await recordScene('progress-load-failure');
-  await pressButton(page, 'Back');
   await page.evaluate(() => (fakes.databaseFile.faults.read = 'hang'));
+  await pressButton(page, 'Back');
   await pressButton(page, /^Your week/);
   await recordScene('progress-loading');
 });
