@@ -42,7 +42,7 @@ export const findYourNorth: Exercise = {
         'Playfulness',
         'Creativity',
         'Fairness',
-        'Being dependable',
+        'Reliability',
         'Closeness',
       ],
     },
