@@ -1,9 +1,3 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./config/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
-// Babel's module transform makes smaller bytecode than Expo's, which adds a getter for each export.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: false, inlineRequires: false },
-});
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../config/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 // The browser preview runs expo-sqlite as WebAssembly.
 config.resolver.assetExts.push('wasm');
 

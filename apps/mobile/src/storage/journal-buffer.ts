@@ -1,11 +1,11 @@
 import { hasSameContent, type JournalEntry } from '@cbt/core';
-import { useRowIds } from 'tinybase/ui-react';
 
 import { autosaveJournalEntry } from './journal';
 import { selectById } from './record-sql';
 import { getLoadedRecord, setLoadedRecord } from './record-store';
 import type { Storage } from './storage';
 import { tables, type Table } from './tables';
+import { useStoreRowIds } from './use-store';
 
 // Edits wait in this buffer until they are committed. It belongs to the store and not to the
 // editor, so that text which cannot be written outlives the screen. Neither table is on disk.
@@ -42,7 +42,7 @@ export async function commitBufferedEntry(storage: Storage, entryId: string): Pr
 
 /** Returns the ids of the buffered entries whose last commit failed. */
 export function useFailedEntryIds({ store }: Storage): string[] {
-  return useRowIds(FAILED_ENTRIES_TABLE, store);
+  return useStoreRowIds(store, FAILED_ENTRIES_TABLE);
 }
 
 /** Returns the newest version of an entry: buffered, its working copy, or the entry itself. */

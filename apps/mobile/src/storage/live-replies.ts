@@ -1,8 +1,8 @@
 import type { UnsequencedMessage } from '@cbt/core';
-import { useCell } from 'tinybase/ui-react';
 
 import type { Storage } from './storage';
 import { useStorage } from './storage-provider';
+import { useStoreCell } from './use-store';
 
 /** Has one row for each conversation, in memory only, so that a reply outlives its screen. */
 const LIVE_REPLIES_TABLE = 'live_replies';
@@ -51,5 +51,6 @@ export function useLiveReplyField<Field extends keyof LiveReply>(
 ): LiveReply[Field] | undefined {
   const { store } = useStorage();
   // Only the functions above write to this table.
-  return useCell(LIVE_REPLIES_TABLE, conversationId, field, store) as LiveReply[Field] | undefined;
+  return useStoreCell(store, LIVE_REPLIES_TABLE, conversationId, field) as
+    LiveReply[Field] | undefined;
 }

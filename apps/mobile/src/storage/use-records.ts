@@ -1,6 +1,5 @@
 import type { BaseRecord } from '@cbt/core';
 import { useCallback, useMemo, useState } from 'react';
-import { useCell, useRowCount } from 'tinybase/ui-react';
 
 import { selectById, type Selection } from './record-sql';
 import { getLoadedRecord, RECORD_CELL, UNREADABLE_RECORDS_TABLE } from './record-store';
@@ -8,6 +7,7 @@ import type { LoadedRecords } from './storage';
 import { useStorage, useStorageState } from './storage-provider';
 import type { Table } from './tables';
 import { useStorageQuery, type QueryResult, type StorageQuery } from './use-storage-query';
+import { useStoreCell, useStoreRowIds } from './use-store';
 
 export const PAGE_SIZE = 30;
 
@@ -26,7 +26,7 @@ export function useLoadedRecord<Item extends BaseRecord>(
 ): Item | undefined {
   const { storage } = useStorageState();
   // Only records that passed the table's schema enter the store.
-  return useCell(table.name, id, RECORD_CELL, storage?.store) as Item | undefined;
+  return useStoreCell(storage?.store, table.name, id, RECORD_CELL) as Item | undefined;
 }
 
 /** Loads one record. `ready` without data means that it does not exist; unreadable is `failed`. */
@@ -81,5 +81,5 @@ export function usePagedRecordIds(table: Table, selection: Selection): PagedIds 
 }
 
 export function useUnreadableRecordCount(): number {
-  return useRowCount(UNREADABLE_RECORDS_TABLE, useStorage().store);
+  return useStoreRowIds(useStorage().store, UNREADABLE_RECORDS_TABLE).length;
 }
