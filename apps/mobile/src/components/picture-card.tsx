@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 
+import { TitleBlock } from './title-block';
 import { TouchableCard } from '../ui/card';
-import { Column } from '../ui/layout';
-import { Text } from '../ui/text';
 import { radii, spacing } from '../ui/tokens';
 import type { TouchableProps } from '../ui/touchable';
 
@@ -17,9 +16,6 @@ interface PictureCardProps extends Omit<TouchableProps, 'children'> {
 
 export const thumbnailStyle: ViewStyle = { width: 68, height: 68, borderRadius: radii.picture };
 
-// Larger text would break words beside the picture on a narrow screen.
-const MAX_FONT_SCALE = 1.5;
-
 export function PictureCard({
   picture,
   title,
@@ -31,14 +27,7 @@ export function PictureCard({
   return (
     <TouchableCard style={[styles.card, style]} {...props}>
       {picture}
-      <Column fill>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {subtitle}
-        </Text>
-      </Column>
+      <TitleBlock title={title} subtitle={subtitle} maxFontScale={1.5} />
       {trailing}
     </TouchableCard>
   );

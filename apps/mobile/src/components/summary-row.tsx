@@ -1,8 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { TitleBlock } from './title-block';
 import { IconBadge } from '../ui/icon-badge';
-import { Column, Row } from '../ui/layout';
+import { Row } from '../ui/layout';
 import type { Tone } from '../ui/palettes';
 import { Text } from '../ui/text';
 import { COMPACT_FONT_SCALE, spacing } from '../ui/tokens';
@@ -15,22 +17,26 @@ interface SummaryRowProps {
   count?: number;
 }
 
+const MAX_FONT_SCALE = 1.8;
+
 /** A row of a `ListGroup` that states a fact and has no action. */
 export function SummaryRow({ icon, tone, title, subtitle, count }: SummaryRowProps): ReactElement {
   return (
-    <Row accessible gap="md" style={{ paddingVertical: spacing.md }}>
-      <IconBadge icon={icon} tone={tone} size={40} />
-      <Column fill>
-        <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {subtitle}
-          </Text>
-        )}
-      </Column>
+    <Row accessible gap="md" style={styles.row}>
+      <View style={styles.badge}>
+        <IconBadge icon={icon} tone={tone} size={36} />
+      </View>
+      <TitleBlock
+        title={title}
+        subtitle={subtitle}
+        maxFontScale={count === undefined ? MAX_FONT_SCALE : COMPACT_FONT_SCALE}
+      />
       {count !== undefined && <Text variant="button">{count.toLocaleString('en-GB')}</Text>}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+  badge: { alignSelf: 'flex-start', marginVertical: 3 },
+});
