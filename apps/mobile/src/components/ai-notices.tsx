@@ -1,10 +1,9 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 
+import { Footnote } from './footnote';
 import type { RequestFailure } from '../services/request-error';
 import { Notice } from '../ui/notice';
-import { Text } from '../ui/text';
-import { COMPACT_FONT_SCALE } from '../ui/tokens';
 
 export const requestFailureMessages: Record<RequestFailure, string> = {
   unreachable: 'We couldn’t connect. Check your connection and try again.',
@@ -17,16 +16,7 @@ export const requestFailureMessages: Record<RequestFailure, string> = {
 };
 
 export function AiStandingLabel(): ReactElement {
-  return (
-    <Text
-      variant="footnote"
-      color="textSecondary"
-      align="center"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
-      AI support, not a substitute for professional care.
-    </Text>
-  );
+  return <Footnote>AI support, not a substitute for professional care.</Footnote>;
 }
 
 export function OfflineNotice({ isCompact }: { isCompact?: boolean }): ReactElement {

@@ -1,10 +1,9 @@
 import { formatCount } from '@cbt/core';
 import type { ReactElement } from 'react';
 
+import { Footnote } from '../../components/footnote';
 import { useAiQuota } from '../../components/use-ai-quota';
 import { useIsOnline } from '../../services/use-device-state';
-import { Text } from '../../ui/text';
-import { COMPACT_FONT_SCALE } from '../../ui/tokens';
 
 function describeAvailability(isOnline: boolean, remainingCount?: number): string | undefined {
   if (!isOnline) return 'You’re offline. Analysis needs a connection.';
@@ -17,14 +16,5 @@ function describeAvailability(isOnline: boolean, remainingCount?: number): strin
 export function AnalysisAvailability(): ReactElement | null {
   const text = describeAvailability(useIsOnline(), useAiQuota('analysis').remainingCount);
   if (text === undefined) return null;
-  return (
-    <Text
-      variant="footnote"
-      color="textSecondary"
-      align="center"
-      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-    >
-      {text}
-    </Text>
-  );
+  return <Footnote>{text}</Footnote>;
 }

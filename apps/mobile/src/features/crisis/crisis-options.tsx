@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { ContactActions } from './contact-actions';
 import { EmergencyGuidance } from './emergency-guidance';
 import { useSafetyAccess } from './use-safety-access';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { useServices } from '../../services/services';
 import { useIsOnline } from '../../services/use-device-state';
 import { useCrisisContacts } from '../../storage/crisis-contacts';
@@ -17,7 +18,6 @@ import { ListGroup } from '../../ui/list-group';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
-import { LoadFailureNotice } from '../safety-plan/load-failure-notice';
 
 interface CrisisOptionsProps {
   onOpenPlan: () => void;
@@ -93,7 +93,9 @@ function OptionListWithContacts(props: CrisisOptionsProps): ReactElement {
   return (
     <>
       <OptionList contacts={contacts} {...props} />
-      {status === 'failed' && <LoadFailureNotice subject="contacts" onRetry={retry} />}
+      {status === 'failed' && (
+        <LoadFailureNotice title="Your contacts didn’t load" onRetry={retry} />
+      )}
     </>
   );
 }

@@ -5,12 +5,10 @@ import { useMemo, type ReactElement } from 'react';
 import { ExportForm } from './export-form';
 import { useExportIds } from './use-export';
 import { EntryFallbackScreen } from '../../components/entry-fallback-screen';
-import { LoadFailure } from '../../components/load-failure';
+import { QueryFallback } from '../../components/query-fallback';
 import type { ExportScope } from '../../storage/export';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
-import { SkeletonCards } from '../../ui/skeleton';
 
 export function ExportScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId?: string }>();
@@ -24,20 +22,20 @@ export function ExportScreen(): ReactElement {
   if (entryId) return <EntryFallbackScreen status={status} onRetry={retry} />;
   return (
     <Screen header={<Header title="Export" />}>
-      {status === 'loading' && <SkeletonCards />}
-      {status === 'failed' && <LoadFailure onRetry={retry} />}
-      {status === 'ready' && (
-        <EmptyState
-          scene="journal"
-          title="Nothing to export yet"
-          message="Once you’ve saved an entry, you can share it with a therapist or keep a copy."
-          action={{
+      <QueryFallback
+        status={status}
+        onRetry={retry}
+        emptyState={{
+          scene: 'journal',
+          title: 'Nothing to export yet',
+          message: 'Once you’ve saved an entry, you can share it with a therapist or keep a copy.',
+          action: {
             label: 'Write an entry',
             icon: PenLine,
             onPress: () => router.replace('/entry/new'),
-          }}
-        />
-      )}
+          },
+        }}
+      />
     </Screen>
   );
 }

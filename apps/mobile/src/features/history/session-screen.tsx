@@ -2,17 +2,15 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { SessionDetails } from './session-details';
-import { LoadFailure } from '../../components/load-failure';
+import { QueryFallback } from '../../components/query-fallback';
 import { confirmWrite } from '../../components/save-failure';
 import { deletePracticeSession } from '../../storage/sessions';
 import { useStorage } from '../../storage/storage-provider';
 import { tables } from '../../storage/tables';
 import { useRecord } from '../../storage/use-records';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
-import { SkeletonCards } from '../../ui/skeleton';
 import { showToast } from '../../ui/toast';
 
 export function SessionScreen(): ReactElement {
@@ -37,16 +35,16 @@ export function SessionScreen(): ReactElement {
   const status = isDeleting ? 'loading' : recordStatus;
   return (
     <Screen header={<Header title="Session" />}>
-      {status === 'loading' && <SkeletonCards />}
-      {status === 'failed' && <LoadFailure onRetry={retry} />}
-      {status === 'ready' && (
-        <EmptyState
-          scene="search"
-          title="This session isn’t here"
-          message="It may have been deleted."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      )}
+      <QueryFallback
+        status={status}
+        onRetry={retry}
+        emptyState={{
+          scene: 'search',
+          title: 'This session isn’t here',
+          message: 'It may have been deleted.',
+          action: { label: 'Go back', onPress: navigateBack },
+        }}
+      />
     </Screen>
   );
 }

@@ -5,16 +5,14 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PlanCard } from './plan-card';
-import { LoadFailure } from '../../components/load-failure';
+import { QueryFallback } from '../../components/query-fallback';
 import { allPlansSelection } from '../../storage/mini-plans';
 import { tables } from '../../storage/tables';
 import { useLoadedRecord, usePagedRecordIds } from '../../storage/use-records';
 import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import type { Action } from '../../ui/notice';
 import { FixedScreen, Screen } from '../../ui/screen';
-import { SkeletonCards } from '../../ui/skeleton';
 import { CARD_GAP, SCREEN_MARGIN } from '../../ui/tokens';
 
 const writePlanAction: Action = {
@@ -36,16 +34,17 @@ export function PlansScreen(): ReactElement {
   if (!ids?.length) {
     return (
       <Screen header={header}>
-        {status === 'loading' && <SkeletonCards />}
-        {status === 'failed' && <LoadFailure onRetry={retry} />}
-        {status === 'ready' && (
-          <EmptyState
-            scene="plan"
-            title="Make it smaller"
-            message="A few small steps can make a hard thing easier to start. Write your own, or ask the AI guide."
-            action={writePlanAction}
-          />
-        )}
+        <QueryFallback
+          status={status}
+          onRetry={retry}
+          emptyState={{
+            scene: 'plan',
+            title: 'Make it smaller',
+            message:
+              'A few small steps can make a hard thing easier to start. Write your own, or ask the AI guide.',
+            action: writePlanAction,
+          }}
+        />
       </Screen>
     );
   }

@@ -4,7 +4,7 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 
 import { ContactSheet } from './contact-sheet';
-import { LoadFailureNotice } from './load-failure-notice';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { useCrisisContacts } from '../../storage/crisis-contacts';
 import { IconBadge } from '../../ui/icon-badge';
 import { ListGroup } from '../../ui/list-group';
@@ -17,7 +17,9 @@ export function ContactList(): ReactElement {
   return (
     <>
       {status === 'loading' && <SkeletonCards count={1} />}
-      {status === 'failed' && <LoadFailureNotice subject="contacts" onRetry={retry} />}
+      {status === 'failed' && (
+        <LoadFailureNotice title="Your contacts didn’t load" onRetry={retry} />
+      )}
       {contacts && (
         <ListGroup>
           {contacts.map((contact) => (

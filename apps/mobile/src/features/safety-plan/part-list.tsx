@@ -4,9 +4,9 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
-import { LoadFailureNotice } from './load-failure-notice';
 import { PartTitle } from './part-title';
 import { planPrompts } from './plan-prompts';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { useSafetyPlan } from '../../storage/safety-plan';
 import { TouchableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -17,7 +17,8 @@ const PREVIEW_LINE_COUNT = 4;
 
 export function PartList(): ReactElement {
   const { status, data: texts, retry } = useSafetyPlan();
-  if (status === 'failed') return <LoadFailureNotice subject="plan" onRetry={retry} />;
+  if (status === 'failed')
+    return <LoadFailureNotice title="Your plan didn’t load" onRetry={retry} />;
   if (!texts) return <SkeletonCards />;
   const writtenParts = listWrittenParts(texts);
   return (

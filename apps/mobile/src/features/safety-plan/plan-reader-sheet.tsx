@@ -4,8 +4,8 @@ import House from 'lucide-react-native/icons/house';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 
-import { LoadFailureNotice } from './load-failure-notice';
 import { PartTitle } from './part-title';
+import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { PointList, type Point } from '../../components/point-list';
 import { useSafetyPlan } from '../../storage/safety-plan';
 import { Button } from '../../ui/button';
@@ -53,7 +53,7 @@ export function PlanReaderSheet({ onEdit, onClose }: PlanReaderSheetProps): Reac
       footer={<Button label="More ways to get help" onPress={onClose} />}
     >
       {status === 'loading' && <SkeletonCards count={1} />}
-      {status === 'failed' && <LoadFailureNotice subject="plan" onRetry={retry} />}
+      {status === 'failed' && <LoadFailureNotice title="Your plan didn’t load" onRetry={retry} />}
       {texts && (
         <Text color="textSecondary">
           {isEmpty
