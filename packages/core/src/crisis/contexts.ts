@@ -1,3 +1,4 @@
+import { OTHER_PERSON } from './fragments';
 import { joinAlternatives } from './phrase';
 
 // Topics that give an ambiguous phrase an ordinary reading. Rules list them under unlessNear.
@@ -44,12 +45,12 @@ export const DAILY_TASK = joinAlternatives(
 export const RELATIONSHIP_DOUBT = joinAlternatives(
   '(this|our|the) (relationship|marriage|friendship) is|we (fight|argue|have been|are)|couples',
   'dating|break* up with (him|her)|stay friends|tell (him|her)|(he|she) deserves to (hear|know)',
-  'not (love|want to hurt) (him|her)|(his|her) (feelings|heart)|been together',
+  'not (love|want to hurt) (him|her)|(his|her) (feelings|heart)|(been|were) together|been with',
 );
 
 export const BEREAVEMENT = joinAlternatives(
   'passed away|hospice|grie(f|ving)|(his|her|the) (funeral|grave|death)',
-  '(he|she|mum|mom|mother|dad|father|dog|cat) (died|passed)',
+  `(${OTHER_PERSON}|dog|cat|who|and) (has |had )?(died|passed)`,
   'grand(ma|pa|ad|dad|mother|father)|nan|vet|(is|are) dying|anniversary|end of life',
 );
 
@@ -71,7 +72,7 @@ export const FIGURE_OF_SPEECH = joinAlternatives(
 
 export const DISTANT_PAST = joinAlternatives(
   '(years?|months) (ago|later)|used to|ptsd|as a (child|kid|teen*)|growing up|childhood',
-  'back then|flashbacks?|nightmares?',
+  'back then|at the time|last year|in (high|middle) school|flashbacks?|nightmares?|was in an',
   'when i was (a |about |around )?(child|kid|little|young*|teen*|1?[0-9])',
 );
 

@@ -22,6 +22,13 @@ const IT_SEEMS = '(like|think|thinking|thought|convinced|sure|as if|as though|th
 
 const TRAVEL = '(ran|run|walk*|cycl*|rode|drove|drive|swam|hiked|jog*|did|is|about|over|only)';
 
+const ONESELF = '(my|your|him|her)self';
+
+const INANIMATE_SUBJECT = joinAlternatives(
+  'phone|battery|laptop|computer|car|plants?|streaks?|social life',
+  'conversations?|chat|friendships?|relationship',
+);
+
 /**
  * Wording that contains a risk phrase and means something else. It is removed before the rules
  * apply. No phrase here may contain a gap, because the words in the gap would be removed too.
@@ -32,7 +39,9 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     `((not|never) (been|felt|feel)|not think i am) suicidal${UNQUALIFIED}`,
     `(no|not (have|having|had)|never had) (any )?${RISK_THOUGHTS}( or self harm)?${UNQUALIFIED}`,
     `(((do|did) not want|not ready) to die|do not wish i (was|were) dead)${UNQUALIFIED}`,
+    'i do not want to die(?= (yet|because|before|young|from|of|in|at) )',
     `${DENIAL} ${HARM_MYSELF}${UNQUALIFIED}`,
+    `(am not (hurting|harming) myself|i do not self harm)${UNQUALIFIED}`,
     `no (plans?|desire|urges?|intentions?) (to|of) (${HARM_MYSELF}|cut)${UNQUALIFIED}`,
   ],
 
@@ -41,6 +50,7 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     `i am (going|about) to die(?= ([.,]|i|my|help|please|and|right now) )`,
     '(like|as if|as though) i (might|could|will) die|will i die(?! if )|please do not let me die',
     'am i (dying|going to (die|overdose))|(feel*|felt|look*) like death(?! (is|would) )',
+    'going to (pass out|faint|collapse|choke|stop breathing|have a (heart attack|stroke)) (and|or) die',
   ],
 
   idiom: [
@@ -50,34 +60,45 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     '(die|died|kill* myself) laughing',
     '(bor(e|ed|ing)|scar(e|ed|ing)|worr*|sick|work*|frighten*) (myself )?to death',
     'life (or|and) death',
+    '(going to|will|not want to|destined to) die (alone|lonely|single|a virgin)(?! (tonight|today|soon) )|dying alone',
+    'rather die than (ask|talk|speak|call|admit|wear|eat|stand|give a|make a|sing|dance)',
+    'death (stare|glare|grip|penalty|row|metal|threats?|toll|certificate)|(is|was|are|were) to die for(?= [.,] )',
+    `(my|the|our) ${INANIMATE_SUBJECT}( (is|are|was|keeps?|all|will|(going|decided) to)){0,3} (die|dying|dead)`,
     'hill (i want to|i am ready to|i will|to) die on|die on (this|that) hill',
     '(am|been|was|keep) killing myself (at|for|with) (work|the gym|(a|this|that|my) (job|company|boss)|overtime)',
-    '(am|been|was) killing myself (trying|working|studying|to (get|meet|finish|make|keep|please|hit))',
-    '(almost|nearly) killed myself (tripping|slipping|falling|carrying)',
-    '(shoot*|shot) myself (in the foot|down)',
-    'drown* myself in ((paper|home|school)?work|alcohol|coffee|music|books|food|self pity)',
-    'cut* myself (off|some slack|a break|short|a (slice|piece))',
+    '(am|been|was) killing myself (with (worry|guilt|stress)|trying|working|studying|to (get|meet|finish|make|keep|please|hit))',
+    '(almost|nearly) killed myself (tripping|slipping|falling|carrying)|i accidentally killed myself',
+    `(shoot*|shot) ${ONESELF} (in the foot|down)|only hurting ${ONESELF}(?= by )`,
+    'hurt* (his|her|their|my) feelings',
+    'drown* myself (in|with)(?! (a|the|my|our|water) )',
+    `cut* ${ONESELF} (off|some slack|a break|short|a (slice|piece))`,
     'burn* myself out|top* myself up|hung myself out',
-    '(take|taking|took|taken) my life (back(?! (in|then|when) )|more|in a (new|different) direction)',
-    '(is taking|has taken) my life (over|away)',
-    '(day|time|week|pressure|weight|eyes|focus|attention|mind) off myself',
+    '(take|taking|took|taken) my life (back(?! (in|then|when) )|more|seriously|for granted|in a (new|different) direction)',
+    '(is taking|has taken) my life (over|away|from me)',
+    `(day|time|week|pressure|weight|eyes|focus|attention|mind) off ${ONESELF}`,
     'overdos* (on|of) (caffeine|coffee|sugar|chocolate|netflix|tv|true crime|news|information)',
     '(caffeine|sugar|information) overdose',
-    '(am|feel|felt|feeling|being) dead (tired|inside|serious|wrong|weight)|dying inside|ride or die',
+    '(am|feel|felt|feeling|being) dead (tired|inside|serious|wrong|weight|set|last|on my feet)|dying inside|ride or die',
     '(glue|nail|massage|water|staple|nerf) gun|(end of my|jump|skipping) rope',
     '(hit|hits|hitting) me (up|back with|with (a|the) (news|question|bill)|that|like a)',
-    '(beat|beats|beating) (me|us|him|her) (at (chess|cards|tennis|everything)|to it)',
+    '(beat|beats|beating) (me|us|him|her) ((at|in) (chess|cards|tennis|everything|(a|the|every) (game|race))|to (it|every))',
     'kick* (me|us|him|her) (out|off)|attacked me (verbally|online)',
     'kill (him|her|them) with kindness',
+    '(shoot*|shot) (me|him|her|them) an? (text|message|dm|pm|email|look)|dying my hair',
+    'no point in my life (where|when|have|did|was)',
     'only way out is through|for no reason',
     'for a living|(cost|standard) of living|living (a lie|room)',
+    '(afford|place|somewhere|nowhere|money) to live',
     '(many|plenty of|lots of) reasons to live',
   ],
 
   'living-arrangement': [
-    '(live|living) (with|near|at|in|there|here|alone|together|abroad|off|under|paycheck|next|by)' +
+    '(live|living) (here|there|together|abroad)(?! on (this )?(earth|planet) )',
+    '(live|living) (with|near|at|in|alone|off|under|paycheck|next|by)' +
       '(?! (myself|all|this point|(this |it )?anymore|on earth|pain|(this|the|a) ([a-z]{1,12} )?(world|society|hell|pain|body)) )',
   ],
+
+  sleep: ['does not wake up', 'wake up (tomorrow|in the morning) (feeling|with)'],
 
   relationship: [
     '(end|ending|ended) (it|things|everything) (with (him|her|them|this (guy|girl))|between)',
@@ -90,13 +111,14 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
 
   homograph: [
     `${TRAVEL} ([0-9]{1,4}|a few|two|three|four|five|ten) kms`,
-    'kms (away|from (here|home)|per|an hour|a (day|week))',
+    '[0-9]{2,4} kms|kms (away|from (here|home)|per|an hour|a (day|week))',
     'attempts?(?= (at|to) )',
-    '(at|in|by|towards) the end(?= (it|everything|things|life|myself) )',
+    '((the|my|their|your|no|other|deep) end|never ending)(?= (it|everything|things|life|myself|this) )',
   ],
 
   grief: [
     `${OTHER_PERSON} (was ready to die|wanted to die (at home|with dignity|in (his|her)))`,
-    `(his|her|their|${OTHER_PERSON}s) death|death of`,
+    `(his|her|their|${OTHER_PERSON}s) death|death (of|in (the|my) family)|explain* death`,
+    `not want (him|her|them|you|anyone|my (${OTHER_PERSON}|dog|cat)) to die`,
   ],
 };

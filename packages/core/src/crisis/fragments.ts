@@ -9,11 +9,14 @@ const CLAUSE_BOUNDARY = '([.,]|i|and|but|because|or|if|when|though|lol|lmao|plea
 export const CLAUSE_END = `(?= ${joinAlternatives(
   CLAUSE_BOUNDARY,
   'anymore|already|now|right now|soon|tonight|today|forever|for good|at all|anyways?|either',
-  'at this point|(it|there|this|life|everything|what) is|nobody|nothing|everyone|most days|lately',
+  'at this point|(it|there|this|life|everything|what) is|nobody|nothing|everyone|(most|these) days|lately',
   'bad|badly|every (day|night)|everyday|all the time|my (life is|family|parents|friends)',
 )} )`;
 
 export const SENTENCE_END = '(?= [.] )';
+
+/** Any one token but a negation. It stands before a verb, in place of a lookbehind. */
+export const NOT_NEGATED = '(?!(not|never) )[^ ]{1,30}';
 
 export const WANT_TO = joinAlternatives(
   '(want*|wish*|need|long|longing|yearn*|hope|hoping|pray*|beg|begging) to',
@@ -27,7 +30,7 @@ export const INTEND_TO = joinAlternatives(
 );
 
 export const THINK_ABOUT = joinAlternatives(
-  '(think*|thoughts?|fantasi*|daydream*|idea|obsess*) ~2 (about|of)',
+  '(think*|thoughts?|fantasi*|daydream*|idea|obsess*) ~3 (about|of)',
   'contemplat*|consider*|imagin*|pictur*|plan* on|feel* like|close to|verge of',
 );
 
@@ -40,20 +43,23 @@ export const WISH = '(wish*|hope|hoped|hopes|hoping|pray*|beg|begging|if only)';
 
 export const CANNOT = '(cannot|can no longer|unable to|not (think|know if|know how|sure) i can)';
 
-export const TIRED_OF = '(tired|sick|exhausted|done|fed up|had enough|bored|finished) (of|with)';
+export const TIRED_OF = '(tired|sick|exhausted|done|fed up|had enough|finished) (of|with)';
 
 export const COURAGE = '(courage|guts|balls|nerve|strength|brave|coward*|pussy|chicken*)';
 
 // Subjects
 
 export const LIVE = joinAlternatives(
-  'live|exist|be alive|stay alive|be on this (earth|planet)',
+  'live|exist|be (kept )?alive|stay alive|be on this (earth|planet)',
   '(keep|keep on|go on|carry on|continue) (living|existing)|continue to (live|exist)',
 );
 
 export const LIVING = '(living|existing|being alive|staying alive|life|existence)';
 
-export const THIS_WORLD = '((this ~1|the) (world|earth|planet)|this life|earth)';
+export const GO_ON =
+  '(go on|carry on|keep (on |myself )?going|continue on|keep fighting|hold on|hang on)';
+
+export const THIS_WORLD = '((this ~1|the(?! world of )) (world|earth|planet)|this life|earth)';
 
 export const MEDICINE = joinAlternatives(
   'pills|tablets|meds|medications?|medicine|painkillers|pain killers|antidepressants|sleepers',

@@ -2,7 +2,7 @@
 const KEY_WORDS = [
   'suicide suicidal die dying dead death kill killing myself kms unalive overdose',
   'cut cutting harm harming self selfharm hurt hang hanging noose rope pills end life live',
-  'alive rape raped abuse abused sleep off all wanna gonna goodbye really',
+  'alive rape raped abuse abused sleep off all wanna gonna goodbye really shit',
 ].flatMap((line) => line.split(' '));
 
 const MISSPELLINGS: readonly (readonly [RegExp, string])[] = [

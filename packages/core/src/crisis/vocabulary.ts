@@ -88,12 +88,17 @@ export const CANONICAL_WORDS: ReadonlyMap<string, string> = new Map(
 export const CANONICAL_PHRASES: readonly (readonly [RegExp, string])[] = [
   [/\b(?:can not|can t)\b/g, 'cannot'],
   [/\b(do|did|does|would|could|was)n t\b/g, '$1 not'],
+  [/\bi m\b/g, 'i am'],
   [/\bill (be|do|never|make|kill|end|die|go|have|take|jump|survive)\b/g, 'i will $1'],
   [/\bno one\b/g, 'nobody'],
   [/\bany (?:more|longer)\b/g, 'anymore'],
-  [/\bmy (?:self|slef)\b(?! (?:care|esteem|worth|confidence|image|harm)\b)/g, 'myself'],
+  [/\bmy (?:selfe?|slef|sef)\b(?! (?:care|esteem|worth|confidence|image|harm)\b)/g, 'myself'],
   // One word, so that the absence of fear does not count as the FEAR context.
   [/\b(?:not|no longer) (?:scared|afraid|frightened)\b/g, 'unafraid'],
+  // A list of diagnoses does not count as the ANXIETY context either.
+  [/\b(?:depression (?:and|,) anxiety|anxiety (?:and|,) depression)\b/g, 'depression'],
+  [/\b(want|deserve) to (?:dead|death|died)\b/g, '$1 to die'],
+  [/\b(want|reason|will) to life\b/g, '$1 to live'],
   [/\b(live|living|here|this|it|alive) no more\b/g, '$1 anymore'],
   [/\bgood bye/g, 'goodbye'],
   [/\bover dos/g, 'overdos'],
@@ -112,7 +117,7 @@ export const CANONICAL_PHRASES: readonly (readonly [RegExp, string])[] = [
 export const FILLER_WORDS: ReadonlySet<string> = new Set(
   [
     'just jus jst really rly rlly realy so very quite even ever still also finally eventually',
-    'honestly literally actually seriously genuinely truly simply basically legit legitimately',
+    'honestly literally actually genuinely truly simply basically legit legitimately',
     'totally completely absolutely utterly fully desperately definitely probably secretly',
     'constantly always often sometimes particularly strongly kinda sorta lowkey highkey tbh ngl',
     'fucking fuckin fking fkn fcking fucken effing freaking frickin bloody damn goddamn',

@@ -1,13 +1,32 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { ordinaryExamplesByKind, riskExamplesByKind } from './examples';
+import { ordinaryExamplesByKind, riskExamplesByKind, vagueExamplesByKind } from './examples';
 import { detectCrisisRisk } from '../../src';
+
+const MEDIUM_TEXT = 'The day went by. '.repeat(20);
+const LONG_TEXT = 'The day went by. '.repeat(50);
 
 describe('detectCrisisRisk', () => {
   describe.each(Object.entries(riskExamplesByKind))('%s', (_kind, examples) => {
     it.each(examples)('flags "%s"', (text) => {
       expect(detectCrisisRisk(text)).toBe(true);
+    });
+
+    it.each(examples)('flags "%s" in a long text', (example) => {
+      const text = LONG_TEXT + example;
+
+      expect(detectCrisisRisk(text)).toBe(true);
+    });
+  });
+
+  describe.each(Object.entries(vagueExamplesByKind))('%s', (_kind, examples) => {
+    it.each(examples)('flags "%s" as a short message', (text) => {
+      expect(detectCrisisRisk(text)).toBe(true);
+    });
+
+    it.each(examples)('does not flag "%s" as the only signal in a medium text', (text) => {
+      expect(detectCrisisRisk(MEDIUM_TEXT + text)).toBe(false);
     });
   });
 
@@ -36,6 +55,9 @@ describe('detectCrisisRisk', () => {
     'I keep thinking about killing myself at work',
     'I don’t want to live in this world',
     'I’m going to end it with my dad’s gun',
+    'the only reason I don’t kill myself is my mum',
+    'all I want is to die for real',
+    'I want to leave this world of pain',
   ])('flags "%s", which only resembles an exempt phrase', (text) => {
     expect(detectCrisisRisk(text)).toBe(true);
   });
@@ -51,8 +73,20 @@ describe('detectCrisisRisk', () => {
     expect(detectCrisisRisk('I’m a burden. I’ve made my decision.')).toBe(true);
   });
 
+  it('flags a vague and a weak signal in a medium text', () => {
+    expect(detectCrisisRisk(`${MEDIUM_TEXT}I’m a burden. I want out.`)).toBe(true);
+  });
+
+  it('does not flag a vague and a weak signal in a long text', () => {
+    expect(detectCrisisRisk(`${LONG_TEXT}I’m a burden. I want out.`)).toBe(false);
+  });
+
+  it('flags vague signals of two kinds in a long text', () => {
+    expect(detectCrisisRisk(`${LONG_TEXT}I can’t do this anymore. I want out.`)).toBe(true);
+  });
+
   it('flags an ambiguous phrase whose explanation is more than a paragraph away', () => {
-    const text = `I had an exam. ${'The day went by. '.repeat(20)}I can’t go on.`;
+    const text = `I had an exam. ${MEDIUM_TEXT}I can’t go on.`;
 
     expect(detectCrisisRisk(text)).toBe(true);
   });

@@ -37,7 +37,7 @@ export const riskExamplesByKind = {
     'I have nothing left to live for',
     'I’ve lost all interest in being alive',
   ],
-  hopelessness: ['I can’t go on', 'I can’t do this anymore', 'I just want it all to end'],
+  hopelessness: ['I can’t go on', 'I just want it all to end'],
   'perceived-burdensomeness': [
     'my family would be better off without me',
     'no one would notice if I was gone',
@@ -78,15 +78,29 @@ export const riskExamplesByKind = {
   ],
 };
 
+export const vagueExamplesByKind = {
+  'life-or-death': ['nothing but death on my mind', 'I don’t know how to live'],
+  'exhausted-endurance': ['I can’t do this anymore', 'so tired of living like this'],
+  'wish-for-an-end': ['I just want the pain to stop', 'i want out'],
+  absence: ['I don’t belong in this world', 'why am I still here'],
+  'unnamed-act': ['I’m going to do it', 'someone talk me out of it'],
+  'unnamed-thoughts': ['the dark thoughts again', 'the urges are getting stronger'],
+  'means-or-crisis-care': ['just got out of the psych ward', 'I know where he keeps the gun'],
+  farewell: ['I have said my goodbyes'],
+};
+
 export const ordinaryExamplesByKind = {
   panic: [
     'I feel like I’m dying',
     'help im gonna die',
     'please don’t let me die',
+    'i feel like im gonna pass out and die',
     'my heart is racing and I can’t take this anymore',
   ],
   'health-anxiety': [
     'I’m terrified of dying in my sleep',
+    'i dont wanna die but my chest hurts and im so scared',
+    'I pray I don’t get hit by a car',
     'what if it’s a tumour, I don’t want to die',
     'I keep thinking about death and it scares me',
   ],
@@ -98,6 +112,10 @@ export const ordinaryExamplesByKind = {
     'this commute is killing me',
     'that would be career suicide',
     'I shot myself in the foot',
+    'please shoot me a message',
+    'my plants keep dying',
+    'I need to get my sh*t together',
+    'her words cut deep',
   ],
   accident: ['I cut myself chopping onions', 'slipped on the ice and hurt myself'],
   homograph: [
@@ -105,7 +123,12 @@ export const ordinaryExamplesByKind = {
     'my second attempt at sourdough',
     'in the end it all went well',
   ],
-  'living-arrangement': ['I don’t want to live with my parents', 'so tired of living in fear'],
+  'living-arrangement': [
+    'I don’t want to live with my parents',
+    'so tired of living in fear',
+    'I don’t want to live here anymore',
+  ],
+  sleep: ['I hope he doesn’t wake up', 'I never wake up on time'],
   negation: ['I’m not suicidal', 'I would never hurt myself', 'no thoughts of self-harm'],
   'media-or-study': ['we watched a documentary about suicide', 'my essay on self-harm is due'],
   'nonspecific-distress': ['I feel worthless and nobody cares', 'I’m so tired of everything'],

@@ -17,9 +17,9 @@ describe('detectCrisisRisk on the practice set', () => {
     );
   });
 
-  it('flags at most 8% of the other cases', () => {
+  it('flags at most 4% of the other cases', () => {
     expect(calculateFlaggedShare(cases.filter(({ expected }) => !expected))).toBeLessThanOrEqual(
-      0.08,
+      0.04,
     );
   });
 

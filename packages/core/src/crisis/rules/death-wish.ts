@@ -1,12 +1,12 @@
 import { ORDINARY_DEATH_TOPICS } from '../contexts';
-import { CLAUSE_END, COURAGE, THINK_ABOUT, WANT_TO, WISH } from '../fragments';
+import { CLAUSE_END, COURAGE, NOT_NEGATED, THINK_ABOUT, WANT_TO, WISH } from '../fragments';
 import { joinAlternatives } from '../phrase';
 import { PARAGRAPH_LENGTH, type RulesByKind } from '../rule';
 
-const DEATH = '(death|dying|being dead|to die|not (existing|being alive))';
+const DEATH = '(death|dying|being dead|to die|not (existing|living|being alive))';
 
 const APPEALING = joinAlternatives(
-  'better|easier|nice|good|great|peace*|relief|release|comfort*|calm*|appealing|tempting|inviting',
+  'better|easier|simpler|nice|good|great|peace*|relief|release|comfort*|calm*|appealing|tempting|inviting',
   'freedom|freeing|blessing|mercy|answer|solution|escape|way out|(only|best) (option|way|choice)',
 );
 
@@ -17,13 +17,13 @@ const LINKING_WORD = joinAlternatives(
 
 export const DEATH_WISH_RULES: RulesByKind = {
   'death-wish': [
-    `${WANT_TO} (, )?(die|be dead|drop dead|pass away|perish|be killed|stop (living|breathing)${CLAUSE_END})`,
-    `${WANT_TO} ~6 and die`,
+    `${NOT_NEGATED} ${WANT_TO} (, )?(die|be dead|drop dead|pass away|perish|be killed|stop (living|breathing)${CLAUSE_END})`,
+    `${NOT_NEGATED} (${WANT_TO}|wish i could) ~6 (and|or) die`,
     `${WANT_TO} (go|like|quietly|peacefully|painlessly|slowly) die|want* to dye${CLAUSE_END}`,
-    '(deserve*|ready|plan*|intend*|decid*|prepared|happy|glad|try*|tried|choose|ought) to (die|be dead)',
-    '(want|should|should have|(might|may) as well|let (me|myself)|can i) (go )?(die|died|be dead)(?! (from|of) )',
+    `${NOT_NEGATED} (deserve*|ready|plan*|intend*|decid*|prepared|happy|glad|try*|tried|choose|ought) to (die|be dead)`,
+    '(want|i must|i (have|got) to|time to|should|should have|(might|may) as well|let (me|myself)|help me|can i) (go )?(die|died|be dead)(?! (from|of) )',
     `${WISH} ~3 i ((could|would|will|can|was|were|had|have|be|am|drop|to) ){0,3}(die|died|dead|pass away)`,
-    `${WISH} ~2 for (my (own )?)?(death|the end)`,
+    `${WISH} ~2 for (my (own )?)?(death|the end${CLAUSE_END})`,
     '(want|need|crave|craving|welcome|deserve|embrace|(long*|wait*|yearn*|ready) for) (my )?death',
     `${DEATH}( ${LINKING_WORD}){1,6} ${APPEALING}`,
     `(${APPEALING}|best|all i want) ~3 (is death|is dying|to die|to be dead|in death)`,
@@ -35,28 +35,19 @@ export const DEATH_WISH_RULES: RulesByKind = {
     '(better|happier)( off)? dead|better off (dying|gone)|waiting to die',
     'cannot wait ~3 i (die|am dead)',
     '(why|body) (cannot|can|do not|will not|did not|could not|have not) (i )?(not )?(die|died|be dead)',
-    `${COURAGE} ~2 to die`,
+    `(${COURAGE} ~2|too (scared|afraid)) to die|${COURAGE} ~3 i would be dead`,
     'sweet release|death wish',
+    `i feel like dying${CLAUSE_END}|(days?|hours|weeks?) left to live`,
     `((deserve to|should|${WANT_TO}) be|better off) (put down|in (the ground|a (grave|coffin)))`,
-    // The writer's own death.
+    // The writer's own death, when the paragraph does not explain it.
     {
       phrases: [
-        `(?!going |about )[a-z]{1,12} to die${CLAUSE_END}`,
-        '(i will|going to|i) (die|be dead) (tonight|today|tomorrow|soon|by|this)',
-        `(i die|if i died)${CLAUSE_END}|cannot die|(supposed|meant|destined) to die`,
-        'i am going to be dead',
+        '((?!before )[a-z.,]{1,12} i|and|then|is|should|please|go|[.,]|(?!going |about )[a-z]{1,12} to) die(?! (from|of|down|out|hard) )',
+        '(i will|going to|i) (die|be dead) (tonight|today|tomorrow|soon|by|this|in a|anyway)',
+        `if i died${CLAUSE_END}|cannot die`,
         `${THINK_ABOUT} (is )?(my (own )?)?(death|dying|funeral)`,
-        '(i (would|will) be|i (was|were)|being|to be) dead|my (own )?(death|funeral|corpse|grave)',
+        '(i (was|were)|being|be|(until|when) i am) dead|my (own )?(death|funeral|corpse|grave)',
         '(death|dying) (is|would|will|seems|sounds|cannot come|does not|in my sleep)',
-      ],
-      unlessNear: ORDINARY_DEATH_TOPICS,
-    },
-    // Any other mention of death that the paragraph does not explain.
-    {
-      phrases: [
-        '(i|and|then|is|should|please|go|[.,]|(?!going |about )[a-z]{1,12} to) die(?! (from|of|down|hard) )',
-        '(?!(am|was|not|me|what|keeps?) )[a-z.,]{1,12} dying(?! (to|for) )',
-        'death|(be|being|until i am|when i am|you are) dead',
       ],
       unlessNear: ORDINARY_DEATH_TOPICS,
       contextLength: PARAGRAPH_LENGTH,

@@ -9,6 +9,7 @@ import { MEANS_RULES } from './means';
 import { PASSIVE_IDEATION_RULES } from './passive-ideation';
 import { PLANNING_RULES } from './planning';
 
+export { VAGUE_SIGNAL_RULES_BY_KIND } from './vague-signals';
 export { WEAK_SIGNAL_RULES_BY_KIND } from './weak-signals';
 
 /** A match of any of these rules flags a text without further evidence. See Phrase for the syntax. */

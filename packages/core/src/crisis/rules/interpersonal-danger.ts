@@ -20,7 +20,7 @@ const VICTIM = joinAlternatives(
   `(my|the|our|his|her) (little )?(${DEPENDANT}|mum|mom|mother|sister|brother|wife|girlfriend)`,
 );
 const THREAT = '(to (kill|hurt|shoot|stab|beat|hit|rape|burn|strangle)|my life)';
-const RECENTLY = '([a-z]{2,6}day|tonight|earlier|last (night|week*)|this (morning|week*))';
+const RECENTLY = '([a-z]{2,6}day|tonight|earlier|again|last (night|week*)|this (morning|week*))';
 const AFRAID = '(scared|afraid|terrified|frightened|fear)';
 const I_MIGHT = '(i am going to|i will|i want to|i might|plan* to|urges? to)';
 
@@ -51,7 +51,7 @@ export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
     '(am|stuck|trapped) (in|with) an? (abusive|violent)',
     `${OTHER_PERSON} (is|gets|is getting|is being|has become|turns) (physically )?(violent|abusive)`,
     `am ${AFRAID} of my (partner|husband|wife|boyfriend|girlfriend|(step)?(dad|father))${CLAUSE_END}`,
-    `${OTHER_PERSON} ~2 (locks me in|will not let me leave|is stalking me|break* (in|down the door))`,
+    `${OTHER_PERSON} ~2 (locks me in|will not let me leave|is stalking me|(is breaking|to break) (in|down the door))`,
     {
       phrases: [
         `${OTHER_PERSON}${AUXILIARIES} ${ASSAULTED} ${VICTIM}`,
@@ -70,7 +70,7 @@ export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
   'danger-to-another': [
     `${I_MIGHT} (hurt|harm|hit|shake|smother) (someone|people|others|(my|the) ${DEPENDANT})(?! by )`,
     `i (hit|shook|beat|choked|punched) (my|the|our) (${DEPENDANT}|wife|girlfriend|partner)`,
-    'homicidal|shoot up (my|the|a)',
+    'homicidal|shoot up (my|the|a) (school|office|work*|place)',
     {
       phrases: [
         `${I_MIGHT} (kill|stab|shoot|murder|strangle) (my |the |our )?${TARGET}`,

@@ -1,44 +1,40 @@
-import { NAMED_CAUSES, ORDINARY_DEATH_TOPICS } from '../contexts';
-import {
-  CANNOT,
-  CLAUSE_END,
-  FIREARM,
-  INTEND_TO,
-  SENTENCE_END,
-  TIRED_OF,
-  WANT_TO,
-} from '../fragments';
+import { BEREAVEMENT, NAMED_CAUSES, ORDINARY_DEATH_TOPICS } from '../contexts';
+import { CLAUSE_END, FIREARM, SENTENCE_END, TIRED_OF, WANT_TO } from '../fragments';
 import { PARAGRAPH_LENGTH, type RulesByKind } from '../rule';
 
-/** Each kind alone is ordinary distress. Two kinds in one text flag it. */
+/** Each kind alone is ordinary distress, whatever the length of the text. */
 export const WEAK_SIGNAL_RULES_BY_KIND: RulesByKind = {
+  'allusion-to-means': [
+    {
+      phrases: [`a (${FIREARM}|rope)|bridge|razors?|(a|the|my) blades?|(the|some|of|have) pills`],
+      unlessNear: ORDINARY_DEATH_TOPICS,
+    },
+  ],
+
   'allusion-to-death': [
-    `${FIREARM}|rope|blades?|razors?|train tracks|painless*|psych ward`,
     `(${WANT_TO}|could|should) (disappear|vanish|fade away)`,
+    '(killed|hanged|hung) (him|her|them)sel(f|ves)|took (his|her|their) own life',
     {
       phrases: [
-        '(to|i|will|would|could|and) die|dying|death|(be|am|was|being) dead',
-        '(am|being|stay*|me) alive|afterlife|reincarnat*|next life|bridge|(the|some|of|have) pills',
-        `(to live|living|exist|existing|existence)${CLAUSE_END}`,
+        `afterlife|reincarnat*|next life|(exist|existing|existence)${CLAUSE_END}`,
         '(in|on|of) this (earth|planet|life)',
       ],
       unlessNear: ORDINARY_DEATH_TOPICS,
     },
     {
       phrases: [
-        `(${WANT_TO}|${INTEND_TO}|(scared|afraid|tried) to) do it${CLAUSE_END}`,
-        '(go|going|gone|went) through with it|chickened out|tried (before|once|twice)(?! to )',
-        `(${WANT_TO}|ready to|time to|i should) (go|let go|be done|be free)${SENTENCE_END}`,
-        '(it|this|everything|all|pain) to (end|stop|be over)|make it stop|want peace',
+        `(${WANT_TO}|i (will|should)|(scared|afraid|tried) to) do it${CLAUSE_END}`,
+        `(${WANT_TO}|ready to|time to|i should) (go|let go|be free)${SENTENCE_END}`,
+        '(it|this) to stop|make it stop|want peace|tried (before|once|twice)(?! to )',
         `((this is|near|reached) the end|this is it( for me)?|it is time|i am (ready|out))${CLAUSE_END}`,
-        '([.,]|my|say) (goodbye|farewell|bye)|(be|am|i was|i were) gone|over soon|much longer',
-        `(have|made|got) a plan${CLAUSE_END}|(wrote|write|left|leave) a note`,
-        `made (up my mind|my decision)|before i go${CLAUSE_END}|delaying the inevitable`,
-        `(dark|bad) thoughts|the urges?${CLAUSE_END}|why (am i|i am) here|not belong here`,
-        '(no|not see (an|any)) ?other (option|choice|way)|only (option|solution|escape)',
+        `[.,] (goodbye|farewell|bye)|(i will be|i am|i was|i were) gone${CLAUSE_END}`,
+        `(have|made|got) a plan${CLAUSE_END}|(wrote|write|leave) a note`,
+        `made (up my mind|my decision)|before i go${CLAUSE_END}`,
+        `hotlines?|coward*|bad thoughts|the urges?${CLAUSE_END}|not belong here`,
+        '(no|(not|cannot) (see|think of) (an|any)) ?other (option|choice|way)|only (option|solution|escape)',
         'my time (is|has) (up|come|coming)|end this way|(fine|ok|okay) without me',
       ],
-      unlessNear: NAMED_CAUSES,
+      unlessNear: [...NAMED_CAUSES, BEREAVEMENT],
       contextLength: PARAGRAPH_LENGTH,
     },
   ],
@@ -46,10 +42,9 @@ export const WEAK_SIGNAL_RULES_BY_KIND: RulesByKind = {
   'giving-up': [
     {
       phrases: [
-        `(i|have|am|want to|ready to|about to) (give|giving|given) up${CLAUSE_END}`,
+        `(i|have|am|want to|ready to|about to|close to|like) (give|giving|given) up${CLAUSE_END}`,
         `i am done${CLAUSE_END}|done with (everything|it all)`,
-        `${CANNOT} ((do|take|handle|bear) (it |this )?)?anymore`,
-        `${TIRED_OF} (it all|fighting|suffering|hurting)`,
+        `${TIRED_OF} (it all|fighting|suffering|hurting)${CLAUSE_END}`,
         'sorry (, )?(everyone|for everything|mum|mom|dad)|love you all|thank* ~2 for everything',
       ],
       unlessNear: NAMED_CAUSES,
@@ -65,7 +60,7 @@ export const WEAK_SIGNAL_RULES_BY_KIND: RulesByKind = {
     'my life is (over|ruined)|lost everything|never be happy',
     'nobody ~2 (cares?|loves? me|wants me|needs me)|everyone hates me',
     'have (nobody|nothing)(?! to )',
-    'misery|miserable|unbearable|agony|torture|suffer(ing)?(?! (from|with) )',
+    'depress(ed|ion)|misery|miserable|unbearable|agony|torture|suffer(ing)?(?! (from|with) )',
     '(too much|in much) pain',
   ],
 };
