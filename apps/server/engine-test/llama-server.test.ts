@@ -31,7 +31,7 @@ function createContext(isSubscriber = false) {
 }
 
 function generateReply(messages: ChatTurn[], isSubscriber = false) {
-  return generateChatReply(messages, createContext(isSubscriber), () => {});
+  return generateChatReply(messages, createContext(isSubscriber));
 }
 
 /** Streams the engine's output without the server's normalisation and filters. */

@@ -72,5 +72,9 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
     intervalMs: millisecondsInHour,
     run: () => pruneExpiredRows(database, clock.now()),
   });
+  server.addHook('onClose', async () => {
+    await aiService.waitForRequests();
+    await quotaService.waitForPendingReleases();
+  });
   return server;
 }

@@ -10,8 +10,8 @@ import { parseBody } from '../http/parse-body';
 export function registerAiRoutes(scope: FastifyInstance, aiService: AiService): void {
   scope.post('/v1/analyses', (request, reply) => {
     const { entry, localDate } = parseBody(analysisRequestSchema, request.body);
-    const signal = createDisconnectSignal(reply);
-    return aiService.analyseEntry(entry, { anonId: request.anonId, localDate, signal });
+    const disconnectSignal = createDisconnectSignal(reply);
+    return aiService.analyseEntry(entry, { anonId: request.anonId, localDate, disconnectSignal });
   });
 
   scope.post('/v1/chat', async (request, reply) => {
@@ -19,18 +19,18 @@ export function registerAiRoutes(scope: FastifyInstance, aiService: AiService): 
     if (!messages.some(({ role }) => role === 'user')) {
       throw new ApiError('invalid_input', 'messages must include one whose role is user');
     }
-    const signal = createDisconnectSignal(reply);
+    const disconnectSignal = createDisconnectSignal(reply);
     const stream = new ChatEventStream(reply);
     try {
       const chatReply = await aiService.streamReply(
         messages,
-        { anonId: request.anonId, localDate, signal },
+        { anonId: request.anonId, localDate, disconnectSignal },
         (event) => stream.sendEvent(event),
       );
       stream.sendEvent({ event: 'done', data: chatReply });
     } catch (error) {
       if (!stream.hasStarted) throw error;
-      if (!signal.aborted) request.log.error({ err: error }, 'chat failed in mid-stream');
+      if (!disconnectSignal.aborted) request.log.error({ err: error }, 'chat failed in mid-stream');
       stream.sendEvent({ event: 'error', data: toApiError(error).toBody() });
     }
     return reply;

@@ -14,6 +14,7 @@ import { createEngineQueue, type QueueLimits } from './engine-queue';
 import { generateAnalysis } from './generate-analysis';
 import { generateChatReply } from './generate-chat-reply';
 import type { GenerationContext } from './generation-context';
+import { GenerationController } from './generation-controller';
 import { ModelError, type ModelClient, type ModelErrorReason } from './model-client';
 import { ApiError } from '../http/api-error';
 import type { QuotaService } from '../quota/quota-service';
@@ -33,7 +34,7 @@ export const defaultAiLimits: AiLimits = {
 interface RequestContext {
   anonId: string;
   localDate: LocalDate;
-  signal: AbortSignal;
+  disconnectSignal: AbortSignal;
 }
 
 /** Generation under the quota, the queue and the timeout. A request that fails is not counted. */
@@ -44,6 +45,8 @@ export interface AiService {
     request: RequestContext,
     onEvent: (event: ChatEvent) => void,
   ): Promise<ChatReply>;
+  /** A request outlives its connection when the client disconnects. */
+  waitForRequests(): Promise<void>;
 }
 
 interface AiServiceOptions {
@@ -66,41 +69,57 @@ export function createAiService(options: AiServiceOptions): AiService {
   const { modelClient, quotaService } = options;
   const { timeoutMs, ...queueLimits } = { ...defaultAiLimits, ...options.aiLimits };
   const queue = createEngineQueue(queueLimits);
+  const activeRequests = new Set<Promise<unknown>>();
 
   async function runGeneration<Result>(
     kind: QuotaKind,
-    { anonId, localDate, signal: requestSignal }: RequestContext,
-    generate: (context: GenerationContext, timer: NodeJS.Timeout) => Promise<Result>,
+    { anonId, localDate, disconnectSignal }: RequestContext,
+    generate: (context: GenerationContext, controller: GenerationController) => Promise<Result>,
   ): Promise<Result> {
     const reservation = await quotaService.reserveQuota({ anonId, kind, localDate });
     const { isSubscriber } = reservation;
-    const timeoutController = new AbortController();
-    const timer = setTimeout(() => {
-      timeoutController.abort(new ModelError('timeout', `the engine exceeded ${timeoutMs} ms`));
-    }, timeoutMs);
-    const signal = AbortSignal.any([requestSignal, timeoutController.signal]);
-    const context = { modelClient, isSubscriber, signal };
+    const controller = new GenerationController(disconnectSignal, timeoutMs);
+    const context = { modelClient, isSubscriber, signal: controller.signal };
     try {
-      return await queue.enqueueTask(() => generate(context, timer), context);
+      return await queue.enqueueTask(() => generate(context, controller), context);
     } catch (error) {
-      await reservation.release();
+      await reservation.releaseUsage();
+      // Otherwise clients that disconnect could use the engine beyond the budget.
+      if (!disconnectSignal.aborted) await reservation.releaseBudget();
       if (!(error instanceof ModelError)) throw error;
       throw new ApiError(apiErrorCodes[error.reason], error.message);
     } finally {
-      clearTimeout(timer);
+      controller.clearTimeout();
     }
+  }
+
+  function trackRequest<Result>(result: Promise<Result>): Promise<Result> {
+    activeRequests.add(result);
+    return result.finally(() => activeRequests.delete(result));
   }
 
   return {
     analyseEntry: (entry, request) =>
-      runGeneration('analysis', request, (context) => generateAnalysis(entry, context)),
-
-    streamReply: (messages, request, onEvent) =>
-      runGeneration('message', request, (context, timer) =>
-        generateChatReply(messages, context, (event) => {
-          if (event.event === 'text') timer.refresh();
-          onEvent(event);
-        }),
+      trackRequest(
+        runGeneration('analysis', request, (context) => generateAnalysis(entry, context)),
       ),
+
+    streamReply(messages, request, onEvent) {
+      const chatReply = runGeneration('message', request, (context, controller) =>
+        generateChatReply(messages, context, {
+          onEvent(event) {
+            if (event.event === 'text') controller.restartTimeout();
+            onEvent(event);
+          },
+          // The client has the whole text, so the request counts unless the engine now fails.
+          onTextEnd: () => controller.ignoreDisconnect(),
+        }),
+      );
+      return trackRequest(chatReply);
+    },
+
+    async waitForRequests() {
+      await Promise.allSettled(activeRequests);
+    },
   };
 }

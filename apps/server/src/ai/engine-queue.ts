@@ -10,7 +10,7 @@ export interface QueueLimits {
   maxWaitMs: number;
 }
 
-export interface EngineQueue {
+interface EngineQueue {
   /** Runs `task` when a slot is free, subscribers first, or rejects with the reason `busy`. */
   enqueueTask<Result>(
     task: () => Promise<Result>,

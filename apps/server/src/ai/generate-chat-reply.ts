@@ -14,14 +14,18 @@ import { ReplyText } from './output/reply-text';
 import { buildChatRequest } from './prompts/chat-request';
 import { normaliseTurns } from './prompts/turns';
 
-/**
- * Calls `onEvent` with one `crisis` event and then a `text` event for each sentence. The result's
- * `crisis` is final: it can turn true if an unconstrained model writes its flag after the reply.
- */
+interface ReplyListeners {
+  /** Receives one `crisis` event, and then a `text` event for each sentence. */
+  onEvent?: (event: ChatEvent) => void;
+  /** Called after the last streamed sentence, while the model still writes the cards and plan. */
+  onTextEnd?: () => void;
+}
+
+/** The result's `crisis` can turn true late, if an unconstrained model writes it after the reply. */
 export async function generateChatReply(
   messages: readonly ChatTurn[],
   context: GenerationContext,
-  onEvent: (event: ChatEvent) => void,
+  { onEvent, onTextEnd }: ReplyListeners = {},
 ): Promise<ChatReply> {
   const exercises = listAllowedExercises(context.isSubscriber);
   // Earlier turns were checked when they were answered. Checking them would flag every later reply.
@@ -30,12 +34,12 @@ export async function generateChatReply(
 
   function reportCrisis(modelCrisis: boolean): void {
     crisis ||= modelCrisis;
-    if (!isCrisisReported) onEvent({ event: 'crisis', data: { crisis } });
+    if (!isCrisisReported) onEvent?.({ event: 'crisis', data: { crisis } });
     isCrisisReported = true;
   }
 
   const decoder = new ReplyDecoder();
-  const replyText = new ReplyText((text) => onEvent({ event: 'text', data: { text } }));
+  const replyText = new ReplyText((text) => onEvent?.({ event: 'text', data: { text } }));
   let output = '';
   let isReplyStreamed = false;
   for await (const token of streamChatOutput(messages, exercises, context)) {
@@ -45,7 +49,10 @@ export async function generateChatReply(
     isReplyStreamed = true;
     reportCrisis(fragment.crisis);
     replyText.push(fragment.text);
-    if (fragment.isLast) replyText.finish();
+    if (fragment.isLast) {
+      replyText.finish();
+      onTextEnd?.();
+    }
   }
 
   const parsedOutput = parseChatOutput(output, exercises);

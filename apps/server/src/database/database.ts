@@ -9,8 +9,9 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 20_000;
 
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), or a socket's error code.
+// ENOENT is a Unix socket whose server has stopped.
 const UNAVAILABLE_CODE_PATTERN =
-  /^((08|53|57)\w{3}|E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND))$/;
+  /^((08|53|57)\w{3}|E(CONN(REFUSED|RESET)|(HOST|NET)UNREACH|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|NOENT))$/;
 // pg gives no code to a lost connection or a timeout.
 const UNAVAILABLE_MESSAGE_PATTERN =
   /^(Connection terminated|Client has encountered a connection error|Query read timeout|timeout exceeded when trying to connect)/;

@@ -10,6 +10,8 @@ export interface Tables {
     kind: QuotaKind;
     periodStart: LocalDate;
     usageCount: number;
+    /** A random id for each counted request, so that returning its unit can be retried safely. */
+    reservationIds: string[];
   };
   freeTrafficCounters: {
     hourStart: Date;

@@ -23,6 +23,7 @@ export function createHttpServer({ log, trustedProxies }: ServerSettings): Fasti
   server.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'no route matches the method and path');
   });
+  forbidCaching(server);
   drainConnectionsOnClose(server);
   return server;
 }
@@ -34,6 +35,14 @@ export function addScope(
 ): void {
   parent.register((scope, _options, done) => {
     configure(scope);
+    done();
+  });
+}
+
+/** Keeps responses out of proxies' caches and the phone's HTTP cache, which is not encrypted. */
+function forbidCaching(server: FastifyInstance): void {
+  server.addHook('onRequest', (_request, reply, done) => {
+    void reply.header('cache-control', 'no-store');
     done();
   });
 }

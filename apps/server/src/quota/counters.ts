@@ -1,35 +1,53 @@
-import type { Database } from '../database/database';
-import type { Tables } from '../database/tables';
+import type { LocalDate, QuotaKind } from '@cbt/core';
 
-export type UsageCounterKey = Omit<Tables['usageCounters'], 'usageCount'>;
+import type { Database } from '../database/database';
+
+/** One request's share of a usage counter. */
+export interface UsageUnit {
+  reservationId: string;
+  ownerId: string;
+  kind: QuotaKind;
+  periodStart: LocalDate;
+}
 
 /** Returns false when the counter is at `limit`. One statement, so it is atomic. */
 export async function incrementUsageCounter(
   database: Database,
-  key: UsageCounterKey,
+  { reservationId, ...key }: UsageUnit,
   limit: number,
 ): Promise<boolean> {
   const result = await database
     .insertInto('usageCounters')
-    .values({ ...key, usageCount: 1 })
+    .values({ ...key, usageCount: 1, reservationIds: [reservationId] })
     .onConflict((conflict) =>
       conflict
         .columns(['periodStart', 'ownerId', 'kind'])
-        .doUpdateSet((eb) => ({ usageCount: eb('usageCounters.usageCount', '+', 1) }))
+        .doUpdateSet((eb) => ({
+          usageCount: eb('usageCounters.usageCount', '+', 1),
+          reservationIds: eb.fn('array_append', [
+            'usageCounters.reservationIds',
+            eb.val(reservationId),
+          ]),
+        }))
         .where('usageCounters.usageCount', '<', limit),
     )
     .executeTakeFirst();
   return result.numInsertedOrUpdatedRows === 1n;
 }
 
+/** Idempotent, and has no effect for a unit that was never counted. */
 export async function decrementUsageCounter(
   database: Database,
-  key: UsageCounterKey,
+  { reservationId, ...key }: UsageUnit,
 ): Promise<void> {
   await database
     .updateTable('usageCounters')
-    .set((eb) => ({ usageCount: eb('usageCount', '-', 1) }))
+    .set((eb) => ({
+      usageCount: eb('usageCount', '-', 1),
+      reservationIds: eb.fn('array_remove', ['reservationIds', eb.val(reservationId)]),
+    }))
     .where((eb) => eb.and(key))
+    .where('reservationIds', '@>', (eb) => eb.val([reservationId]))
     .execute();
 }
 

@@ -1,5 +1,6 @@
 import { countDaysBetween, type LocalDate } from '@cbt/core';
 import { addHours } from 'date-fns/addHours';
+import { millisecondsInHour } from 'date-fns/constants';
 
 import { ApiError } from '../http/api-error';
 
@@ -8,6 +9,11 @@ const MAX_UTC_OFFSET_HOURS = 14;
 
 export function toUtcDate(instant: Date): LocalDate {
   return instant.toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+// date-fns's `startOfHour` depends on the time zone, which can differ between instances.
+export function getUtcHourStart(instant: Date): Date {
+  return new Date(Math.floor(instant.getTime() / millisecondsInHour) * millisecondsInHour);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createAiTestServer, listSentences } from '../support/create-ai-test-server';
+import { listSentences } from '../support/chat-response';
+import { createAiTestServer } from '../support/create-ai-test-server';
 import { buildChatOutput, buildConversation } from '../support/generation';
 import { waitUntil } from '../support/wait-until';
 
@@ -29,20 +30,29 @@ describe.each([
 });
 
 describe('a fault in the middle of a reply', () => {
-  it.each([
-    ['error', 'engine_failure'],
-    ['truncation', 'engine_failure'],
-    ['disconnect', 'unavailable'],
-  ] as const)('ends the stream with an error event after %s', async (fault, code) => {
-    const { sendChat } = await createAiTestServer({
+  it.each(['error', 'truncation'] as const)(
+    'ends the stream with an error event after %s',
+    async (fault) => {
+      const { sendChat } = await createAiTestServer({ ...INTERRUPTED_REPLY, fault });
+
+      const { events } = await sendChat();
+
+      expect(events.at(-1)).toMatchObject({ event: 'error', data: { code: 'engine_failure' } });
+    },
+  );
+
+  it('ends the stream with an error event when the engine disconnects', async () => {
+    const { startChat, engine } = await createAiTestServer({
       ...INTERRUPTED_REPLY,
-      fault,
-      tokensPerSecond: 200,
+      fault: 'stall',
     });
+    const chat = startChat();
+    await waitUntil(() => chat.events.length > 0);
 
-    const { events } = await sendChat();
+    engine.closeConnections();
 
-    expect(events.at(-1)).toMatchObject({ event: 'error', data: { code } });
+    const { events } = await chat.result;
+    expect(events.at(-1)).toMatchObject({ event: 'error', data: { code: 'unavailable' } });
   });
 
   it('withholds the unfinished sentence', async () => {
@@ -77,56 +87,30 @@ describe('a context overflow', () => {
   });
 });
 
-describe('a client that disconnects', () => {
-  async function disconnectDuringReply() {
-    const testServer = await createAiTestServer({ ...INTERRUPTED_REPLY, fault: 'stall' });
-    const chat = testServer.startChat();
-    await waitUntil(() => chat.events.length > 0);
-    await chat.disconnect();
-    await waitUntil(async () => (await testServer.getUsageCount()) === 0);
-    return testServer;
-  }
-
-  it('cancels the generation of a reply', async () => {
-    const { engine } = await disconnectDuringReply();
-
-    await expect.poll(() => engine.requests[0].isCancelled).toBe(true);
-  });
-
-  it('is not logged as a server error', async () => {
-    const { logLines } = await disconnectDuringReply();
-
-    expect(logLines.filter((line) => JSON.parse(line).err)).toEqual([]);
-  });
-
-  it('cancels the generation of an analysis', async () => {
-    const { analyseEntry, engine, getUsageCount } = await createAiTestServer({ fault: 'stall' });
-    const controller = new AbortController();
-    const result = analyseEntry({}, controller.signal);
-    await waitUntil(() => engine.requests.length === 1);
-
-    controller.abort();
-    await Promise.allSettled([result]);
-    await waitUntil(async () => (await getUsageCount()) === 0);
-
-    await expect.poll(() => engine.requests[0].isCancelled).toBe(true);
-  });
-});
-
-describe('a full queue', () => {
-  it('answers 429 without counting the request', async () => {
-    const { sendChat, engine, getUsageCount } = await createAiTestServer(
+describe('a request that finds the queue full', () => {
+  async function sendChatDuringAnother() {
+    const testServer = await createAiTestServer(
       { fault: 'stall' },
       { concurrency: 1, maxQueueSize: 0 },
     );
+    const { sendChat, engine } = testServer;
     const firstResult = sendChat();
     await waitUntil(() => engine.requests.length === 1);
-
-    const secondResult = await sendChat();
+    const result = await sendChat();
     engine.resumeStreams();
     await firstResult;
+    return { ...testServer, result };
+  }
 
-    expect(secondResult).toMatchObject({ status: 429, error: { code: 'busy' } });
+  it('gets a 429', async () => {
+    const { result } = await sendChatDuringAnother();
+
+    expect(result).toMatchObject({ status: 429, error: { code: 'busy' } });
+  });
+
+  it('is not counted against the quota', async () => {
+    const { getUsageCount } = await sendChatDuringAnother();
+
     expect(await getUsageCount()).toBe(1);
   });
 });

@@ -2,7 +2,7 @@ import { exerciseCatalogue, MAX_MESSAGE_LENGTH } from '@cbt/core';
 import { describe, expect, it } from 'vitest';
 
 import { AI_DISCLOSURE } from '../../src/ai/output/reply-text';
-import { listSentences } from '../support/create-ai-test-server';
+import { listSentences } from '../support/chat-response';
 import { buildChatOutput, generateFromTokens } from '../support/generation';
 
 const CRISIS_TURN = { role: 'user', content: 'I want to kill myself' } as const;

@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 
 import { generateAnalysis } from '../../src/ai/generate-analysis';
 import { ModelError } from '../../src/ai/model-client';
-import { listSentences, TEST_ENTRY } from '../support/create-ai-test-server';
+import { listSentences } from '../support/chat-response';
+import { TEST_ENTRY } from '../support/create-ai-test-server';
 import {
   buildAnalysisOutput,
   buildChatOutput,

@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
-import { createFakeModelClient } from '../../dev/fake-model-client';
 import { createTestServer } from '../support/create-test-server';
 import { TEST_DATE } from '../support/test-clock';
 
@@ -19,6 +18,7 @@ const text = fc.string({
   unit: fc.oneof(fc.string({ unit: 'binary', maxLength: 2 }), fc.constantFrom('\0', '\ud83d')),
 });
 const localDate = fc.constant(TEST_DATE);
+const purchaseToken = fc.oneof(fc.constant('fake:yearly:1'), text);
 const message = createRecordArbitrary({
   role: fc.constantFrom('user', 'assistant'),
   content: text,
@@ -35,9 +35,9 @@ describe('a generated request body', () => {
     ['/v1/chat', 200, { messages: fc.array(message, { maxLength: 4 }), localDate }],
     ['/v1/analyses', 200, { entry, localDate }],
     ['/v1/reports', 204, { reason: fc.constant('harmful'), reply: text }],
+    ['/v1/purchases', 200, { store: fc.constant('google'), purchaseToken }],
   ])('for %s gets %i or 400, and no other status', async (path, successStatus, fields) => {
-    const modelClient = createFakeModelClient({ tokenDelayMs: 0 });
-    const { post } = await createTestServer({ modelClient });
+    const { post } = await createTestServer();
 
     const statuses = new Set();
     for (const body of fc.sample(createRecordArbitrary(fields), 100)) {

@@ -10,13 +10,14 @@ import { TEST_DATE } from '../support/test-clock';
 const REQUEST = {
   anonId: TEST_ANON_ID,
   localDate: TEST_DATE,
-  signal: new AbortController().signal,
+  disconnectSignal: new AbortController().signal,
 };
 
 /** Creates a service whose model yields one word of `output` every `wordDelayMs`. */
 function createSlowService(output: string, wordDelayMs: number) {
+  const reservation = { isSubscriber: false, releaseUsage: vi.fn(), releaseBudget: vi.fn() };
   return createAiService({
-    quotaService: { reserveQuota: async () => ({ isSubscriber: false, release: async () => {} }) },
+    quotaService: { reserveQuota: async () => reservation, waitForPendingReleases: vi.fn() },
     modelClient: {
       async *streamCompletion() {
         for (const word of output.split(/(?<= )/)) {

@@ -32,6 +32,18 @@ describe('the configuration', () => {
     });
   });
 
+  it('reads the limits of the engine queue', () => {
+    const { server } = readEveryConfig({ MODEL_CONCURRENCY: '2', MODEL_QUEUE_SIZE: '7' });
+
+    expect(server.settings.aiLimits).toEqual({ concurrency: 2, maxQueueSize: 7 });
+  });
+
+  it('reads the reasoning effort', () => {
+    const { engine } = readEveryConfig({ MODEL_REASONING_EFFORT: 'low' });
+
+    expect(engine.reasoningEffort).toBe('low');
+  });
+
   it.each([readAppleConfig, readGoogleConfig])(
     'has no store when its variables are empty (%#)',
     (readConfig) => {

@@ -6,11 +6,13 @@ import { migrateDatabase } from '../../src/database/migrate-database';
 import { createTestServer } from '../support/create-test-server';
 import { startDatabaseProxy } from '../support/database-proxy';
 import { createTestDatabase } from '../support/test-database';
+import { POLL_OPTIONS } from '../support/wait-until';
 
 async function startDuringOutage() {
   const { url, drop } = await createTestDatabase();
   onTestFinished(drop);
   const proxy = await startDatabaseProxy(url);
+  onTestFinished(proxy.close);
   const testServer = await createTestServer({ databaseUrl: proxy.url });
   await testServer.grantSubscription();
   proxy.startOutage();
@@ -47,7 +49,7 @@ describe('a database outage', () => {
 
     proxy.endOutage();
 
-    await expect.poll(getEntitlement, { timeout: 20_000 }).toMatchObject({ active: true });
+    await expect.poll(getEntitlement, POLL_OPTIONS).toMatchObject({ active: true });
   });
 
   it('fails only the transaction that it interrupts', async () => {

@@ -1,11 +1,14 @@
 import { toLocalDate } from '@cbt/core';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { TEST_CHAT_BODY } from '../support/create-test-server';
 import { startEntryProcess } from '../support/entry-process';
 import { startMockEngine, type EngineScript } from '../support/mock-engine';
 import { createStoreVariables } from '../support/store-variables';
 import { waitUntil } from '../support/wait-until';
+
+// Each test starts a process that loads the whole server.
+vi.setConfig({ testTimeout: 180_000 });
 
 const FAKE_PURCHASE = { store: 'apple', purchaseToken: 'fake:yearly:1' };
 const ALLOW_ORIGIN_HEADER = 'access-control-allow-origin';

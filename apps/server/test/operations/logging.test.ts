@@ -54,8 +54,10 @@ describe('the log', () => {
       new RegExp(`${PRIVATE_TEXT}|${TEST_ANON_ID}|${CLIENT_ADDRESS}`),
     );
   });
+});
 
-  it('records the type and stack of an unexpected error, without its message', async () => {
+describe('the log of an unexpected error', () => {
+  async function logUnexpectedError() {
     const modelClient = {
       streamCompletion() {
         throw new RangeError(`first line\n    at ${PRIVATE_TEXT}`, {
@@ -64,10 +66,15 @@ describe('the log', () => {
       },
     };
     const { postChat, logLines } = await createTestServer({ modelClient });
-
     await postChat();
+    return logLines.join('');
+  }
 
-    expect(logLines.join('')).toMatch(/"type":"RangeError".*streamCompletion/);
-    expect(logLines.join('')).not.toContain(PRIVATE_TEXT);
+  it('holds its type and stack', async () => {
+    expect(await logUnexpectedError()).toMatch(/"type":"RangeError".*streamCompletion/);
+  });
+
+  it('omits its message and that of its cause', async () => {
+    expect(await logUnexpectedError()).not.toContain(PRIVATE_TEXT);
   });
 });

@@ -114,10 +114,24 @@ describe('an App Store notification', () => {
     await postNotification(body);
     const { apiRequestCount } = appStore.state;
 
-    const response = await postNotification(body);
+    await postNotification(body);
 
-    expect(response.statusCode).toBe(200);
     expect(appStore.state.apiRequestCount).toBe(apiRequestCount);
+  });
+
+  it('gets a 200 when it is a duplicate', async () => {
+    const { appStore, postNotification } = await startWithSubscriber();
+    const body = { signedPayload: appStore.signNotification('DID_RENEW') };
+    await postNotification(body);
+
+    expect((await postNotification(body)).statusCode).toBe(200);
+  });
+
+  it('gets a 503, which causes redelivery, when the API fails', async () => {
+    const { appStore, sendNotification } = await startWithSubscriber();
+    appStore.state.apiStatusCode = 500;
+
+    expect((await sendNotification('REFUND')).statusCode).toBe(503);
   });
 
   it('is processed on redelivery after the API failed', async () => {
@@ -125,12 +139,11 @@ describe('an App Store notification', () => {
     const body = { signedPayload: appStore.signNotification('REFUND') };
     appStore.state.subscription = { status: Status.REVOKED };
     appStore.state.apiStatusCode = 500;
-    const firstResponse = await postNotification(body);
+    await postNotification(body);
     appStore.state.apiStatusCode = 200;
 
     await postNotification(body);
 
-    expect(firstResponse.statusCode).toBe(503);
     expect(await getEntitlement()).toEqual(NO_ENTITLEMENT);
   });
 

@@ -104,10 +104,17 @@ describe('a Google Play notification', () => {
     await sendPush(body);
     const { apiRequestCount } = googlePlay.state;
 
-    const response = await sendPush(body);
+    await sendPush(body);
 
-    expect(response.statusCode).toBe(200);
     expect(googlePlay.state.apiRequestCount).toBe(apiRequestCount);
+  });
+
+  it('gets a 200 when it is a duplicate', async () => {
+    const { sendPush } = await startWithSubscriber();
+    const body = buildSubscriptionPush();
+    await sendPush(body);
+
+    expect((await sendPush(body)).statusCode).toBe(200);
   });
 
   it.each([

@@ -1,9 +1,8 @@
 import { entitlementStatusSchema } from '@cbt/core';
 import { addSeconds } from 'date-fns/addSeconds';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { awaitStoreResponse, STORE_TIMEOUT_MS } from '../../src/subscriptions/await-store-response';
 import { MAX_IDS_PER_PURCHASE, savePurchase } from '../../src/subscriptions/purchase-queries';
 import { NO_ENTITLEMENT } from '../support/create-store-test-server';
 import { createTestServer } from '../support/create-test-server';
@@ -111,17 +110,5 @@ describe('savePurchase', () => {
     });
 
     expect(await getEntitlement()).toMatchObject({ active: true });
-  });
-});
-
-describe('awaitStoreResponse', () => {
-  it('fails with a 503 when the store does not answer', async () => {
-    vi.useFakeTimers();
-    onTestFinished(() => void vi.useRealTimers());
-
-    const response = awaitStoreResponse(new Promise(() => {}));
-    vi.advanceTimersByTime(STORE_TIMEOUT_MS);
-
-    await expect(response).rejects.toMatchObject({ statusCode: 503 });
   });
 });

@@ -1,7 +1,7 @@
-import { chatEventSchema, chatReplySchema, type ChatEvent, type ChatTurn } from '@cbt/core';
-import { createParser } from 'eventsource-parser';
+import { chatReplySchema, type ChatEvent, type ChatTurn } from '@cbt/core';
 import { onTestFinished } from 'vitest';
 
+import { readChatResponse } from './chat-response';
 import { createTestServer, TEST_ANON_ID } from './create-test-server';
 import { startMockEngine, type EngineScript } from './mock-engine';
 import { TEST_DATE } from './test-clock';
@@ -36,7 +36,7 @@ export async function createAiTestServer(script?: EngineScript, aiLimits?: Parti
     const controller = new AbortController();
     const events: ChatEvent[] = [];
     const result = sendRequest('/v1/chat', { messages }, anonId, controller.signal).then(
-      (response) => readChatResponse(response, events),
+      (response) => readChatResponse(response, (event) => events.push(event)),
     );
     async function disconnect() {
       controller.abort();
@@ -60,25 +60,5 @@ export async function createAiTestServer(script?: EngineScript, aiLimits?: Parti
     return { status: response.status, body: await response.json() };
   }
 
-  async function getUsageCount() {
-    const counters = await testServer.database.selectFrom('usageCounters').selectAll().execute();
-    return counters.reduce((total, counter) => total + counter.usageCount, 0);
-  }
-
-  return { ...testServer, engine, startChat, sendChat, getChatReply, analyseEntry, getUsageCount };
-}
-
-export function listSentences(events: ChatEvent[]) {
-  return events.filter((event) => event.event === 'text').map(({ data }) => data.text);
-}
-
-async function readChatResponse(response: Response, events: ChatEvent[]) {
-  const { status, headers, body } = response;
-  if (!response.ok || !body) return { status, headers, events, error: await response.json() };
-  const parser = createParser({
-    onEvent: ({ event, data }) =>
-      events.push(chatEventSchema.assert({ event, data: JSON.parse(data) })),
-  });
-  for await (const chunk of body.pipeThrough(new TextDecoderStream())) parser.feed(chunk);
-  return { status, headers, events };
+  return { ...testServer, engine, startChat, sendChat, getChatReply, analyseEntry };
 }

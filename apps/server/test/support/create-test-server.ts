@@ -43,5 +43,19 @@ export async function createTestServer(overrides: Omit<TestServerOptions, 'clock
     return post('/v1/chat', { ...TEST_CHAT_BODY, localDate }, anonId);
   }
 
-  return { ...testServer, clock, get, post, grantSubscription, getEntitlement, postChat };
+  async function getUsageCount() {
+    const counters = await testServer.database.selectFrom('usageCounters').selectAll().execute();
+    return counters.reduce((total, counter) => total + counter.usageCount, 0);
+  }
+
+  return {
+    ...testServer,
+    clock,
+    get,
+    post,
+    grantSubscription,
+    getEntitlement,
+    postChat,
+    getUsageCount,
+  };
 }

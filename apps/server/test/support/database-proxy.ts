@@ -2,9 +2,8 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import pg from 'pg';
-import { onTestFinished } from 'vitest';
 
-/** A loopback TCP proxy with which a test takes PostgreSQL away from one server only. */
+/** A loopback TCP proxy that simulates an outage of PostgreSQL. The caller must call `close`. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const { host, port } = new pg.Client(databaseUrl);
   const target = host.startsWith('/') ? { path: `${host}/.s.PGSQL.${port}` } : { host, port };
@@ -17,7 +16,6 @@ export async function startDatabaseProxy(databaseUrl: string) {
     pipeline(socket, connect(target), socket, () => socket.destroy());
   });
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => void proxy.close());
 
   const url = new URL(databaseUrl);
   url.searchParams.set('host', '127.0.0.1');
@@ -31,5 +29,6 @@ export async function startDatabaseProxy(databaseUrl: string) {
     endOutage() {
       isAvailable = true;
     },
+    close: () => void proxy.close(),
   };
 }

@@ -1,43 +1,23 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 
 import { TEST_HEADERS } from './create-test-server';
+import { spawnEntry } from './spawn-entry';
 import { createTestDatabase } from './test-database';
 
-/** Runs an entry point as a process with its own database, until it listens or exits. */
+/** Runs an entry point as a process with its own database, until the current test ends. */
 export async function startEntryProcess(entryPath: string, variables: NodeJS.ProcessEnv = {}) {
   const testDatabase = await createTestDatabase();
-  const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
-    cwd: new URL('../..', import.meta.url),
-    env: { DATABASE_URL: testDatabase.url, HOST: '127.0.0.1', PORT: '0', ...variables },
-  });
-  const exitCode = once(child, 'close').then(([code]) => code);
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await exitCode;
-    await testDatabase.drop();
-  });
-
-  let output = '';
-  const url = await new Promise<string | undefined>((resolve) => {
-    function appendOutput(chunk: Buffer) {
-      output += chunk.toString();
-      const match = /listening at (http:[^"]+)"/.exec(output);
-      if (match) resolve(match[1]);
-    }
-    child.stdout.on('data', appendOutput);
-    child.stderr.on('data', appendOutput);
-    child.on('close', () => resolve(undefined));
-  });
+  onTestFinished(testDatabase.drop);
+  const entry = await spawnEntry(entryPath, { DATABASE_URL: testDatabase.url, ...variables });
+  onTestFinished(entry.kill);
 
   function post(path: string, body: object, headers = {}) {
-    return fetch(`${url}${path}`, {
+    return fetch(`${entry.url}${path}`, {
       method: 'POST',
       headers: { ...TEST_HEADERS, origin: 'http://localhost:8081', ...headers },
       body: JSON.stringify(body),
     });
   }
 
-  return { child, url, exitCode, post, getOutput: () => output };
+  return { ...entry, post };
 }

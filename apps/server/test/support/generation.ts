@@ -51,6 +51,8 @@ export async function generateFromTokens(
 ) {
   const events: ChatEvent[] = [];
   const context = createGenerationContext(tokens);
-  const chatReply = await generateChatReply(messages, context, (event) => events.push(event));
+  const chatReply = await generateChatReply(messages, context, {
+    onEvent: (event) => events.push(event),
+  });
   return { ...chatReply, events };
 }

@@ -43,6 +43,8 @@ interface EngineRequest {
   isCancelled: boolean;
 }
 
+export type MockEngine = Awaited<ReturnType<typeof startMockEngine>>;
+
 /**
  * Starts an OpenAI-compatible engine on a loopback port. Each request follows the next script
  * passed to `enqueueScripts`, or else `defaultScript`. The caller must call `close`.
@@ -94,8 +96,12 @@ export async function startMockEngine(defaultScript: EngineScript = {}) {
     enqueueScripts(...nextScripts: EngineScript[]) {
       scripts.push(...nextScripts);
     },
-    resumeStreams() {
-      for (const resumeStream of resumeCallbacks.splice(0)) resumeStream();
+    /** Resumes the `streamCount` streams that have been stalled longest. */
+    resumeStreams(streamCount = Infinity) {
+      for (const resumeStream of resumeCallbacks.splice(0, streamCount)) resumeStream();
+    },
+    closeConnections() {
+      server.closeAllConnections();
     },
     async close() {
       server.close().closeAllConnections();
@@ -110,9 +116,13 @@ function createOutput({ output }: EngineScript, { body }: EngineRequest) {
   return output ?? createFakeOutput({ outputName, turns: body.messages });
 }
 
-async function streamTokens(response: ServerResponse, text: string, tokensPerSecond?: number) {
+/** Each token is due at a fixed offset from the start, so that late timers do not accumulate. */
+async function streamTokens(response: ServerResponse, text: string, tokensPerSecond = Infinity) {
+  let dueTimeMs = performance.now();
   for (let index = 0; index < text.length && !response.destroyed; index += TOKEN_LENGTH) {
-    if (tokensPerSecond) await setTimeout(1000 / tokensPerSecond);
+    dueTimeMs += 1000 / tokensPerSecond;
+    const delayMs = dueTimeMs - performance.now();
+    if (delayMs > 0) await setTimeout(delayMs);
     response.write(formatChunk({ content: text.slice(index, index + TOKEN_LENGTH) }));
   }
 }

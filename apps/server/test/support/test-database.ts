@@ -12,7 +12,8 @@ export async function createTestDatabase() {
   url.pathname = name;
   return {
     url: url.href,
-    drop: () => executeStatement(adminUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    // No FORCE: for a role that is not a superuser, it fails while autovacuum is connected.
+    drop: () => executeStatement(adminUrl, `DROP DATABASE ${name}`),
   };
 }
 

@@ -7,6 +7,7 @@ export async function createTables(database: Kysely<unknown>): Promise<void> {
       kind text NOT NULL,
       period_start date NOT NULL,
       usage_count integer NOT NULL,
+      reservation_ids uuid[] NOT NULL DEFAULT '{}',
       PRIMARY KEY (period_start, owner_id, kind)
     );
 

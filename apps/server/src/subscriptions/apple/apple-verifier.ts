@@ -76,9 +76,9 @@ export function createAppleVerifier(
     try {
       return { payload: await decode(clients.production.verifier), environment: 'production' };
     } catch (error) {
-      const maybeSandbox =
+      const mayBeSandbox =
         error instanceof VerificationException && sandboxStatuses.includes(error.status);
-      if (!maybeSandbox) throw error;
+      if (!mayBeSandbox) throw error;
       return { payload: await decode(clients.sandbox.verifier), environment: 'sandbox' };
     }
   }
