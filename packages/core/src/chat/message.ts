@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import type { ChatReply, ChatTurn } from '../api';
 import { baseRecordSchema, generateId, isBlank, timestampSchema } from '../common';
-import { findExercise } from '../exercises';
+import { findExercise, type Exercise } from '../exercises';
 import { proposedPlanSchema, removeUnknownExercises } from './mini-plan';
 
 export const MAX_MESSAGE_LENGTH = 2000;
@@ -72,10 +72,33 @@ export function createReplyMessage(
   };
 }
 
+export function listCardExercises({ cards }: UnsequencedMessage): Exercise[] {
+  return cards
+    .filter((card) => card.type === 'exercise')
+    .flatMap((card) => findExercise(card.ref) ?? []);
+}
+
+/** The text of `reply` and the title of each of its cards, for a screen reader. */
+export function describeReply(reply: Message): string {
+  const lines = listCardExercises(reply).map(({ title }) => `Exercise: ${title}.`);
+  if (reply.miniPlan) lines.push(`Mini-plan: ${reply.miniPlan.title}.`);
+  return [reply.text, ...lines].join(' ');
+}
+
+/** Includes a proposed plan, so that the model can answer a message about one of its steps. */
+function formatTurnContent({ text, miniPlan }: UnsequencedMessage): string {
+  if (!miniPlan) return text.trim();
+  const stepLines = miniPlan.steps.map((step, stepIndex) => `${stepIndex + 1}. ${step.text}`);
+  return [text.trim(), miniPlan.title, ...stepLines].join('\n');
+}
+
 /** The server refuses a request with a blank or over-long turn, even one that it wrote itself. */
 export function createChatTurns(messages: readonly UnsequencedMessage[]): ChatTurn[] {
   return messages
     .filter(({ text }) => !isBlank(text))
     .slice(-MAX_CONTEXT_MESSAGES)
-    .map(({ role, text }) => ({ role, content: text.trim().slice(0, MAX_MESSAGE_LENGTH) }));
+    .map((message) => ({
+      role: message.role,
+      content: formatTurnContent(message).slice(0, MAX_MESSAGE_LENGTH),
+    }));
 }

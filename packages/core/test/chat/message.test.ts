@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { chatRequestSchema, createChatTurns, createReplyMessage, type ChatReply } from '../../src';
+import {
+  chatRequestSchema,
+  createChatTurns,
+  createReplyMessage,
+  describeReply,
+  type ChatReply,
+} from '../../src';
 import { buildMessage, TEST_NOW, TEST_TODAY } from '../builders';
 
 function createReply(fields: Partial<ChatReply>, userMessage = buildMessage()) {
@@ -38,7 +44,25 @@ describe('createReplyMessage', () => {
   });
 });
 
+const planReply = buildMessage({
+  role: 'assistant',
+  text: 'Try this.',
+  miniPlan: { title: 'Tonight', steps: [{ text: 'Make tea' }, { text: 'Rest' }] },
+});
+
+describe('describeReply', () => {
+  it('names the plan after the text', () => {
+    expect(describeReply(planReply)).toBe('Try this. Mini-plan: Tonight.');
+  });
+});
+
 describe('createChatTurns', () => {
+  it('includes the steps of a proposed plan', () => {
+    expect(createChatTurns([planReply])).toEqual([
+      { role: 'assistant', content: 'Try this.\nTonight\n1. Make tea\n2. Rest' },
+    ]);
+  });
+
   it('returns turns that the server accepts, whatever the history holds', () => {
     const texts = fc.oneof(fc.string(), fc.constantFrom(' \n', 'a'.repeat(2001)));
 

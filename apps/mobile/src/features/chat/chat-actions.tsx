@@ -27,6 +27,7 @@ interface ChatActions {
 
 interface ChatActionsProviderProps {
   conversationId: string;
+  lastMessage: Message | undefined;
   children: ReactNode;
 }
 
@@ -35,11 +36,12 @@ const ChatActionsContext = createContext<ChatActions | undefined>(undefined);
 /** Only the controls read this context, so a change of quota or status renders no message. */
 export function ChatActionsProvider({
   conversationId,
+  lastMessage,
   children,
 }: ChatActionsProviderProps): ReactElement {
   const storage = useStorage();
   const { clock } = useServices();
-  const submitMessage = useSubmitMessage();
+  const submitMessage = useSubmitMessage(lastMessage?.crisis ?? false);
   const replyStatus = useLiveReplyField(conversationId, 'status');
   const isSubmitting = useRef(false);
 

@@ -24,17 +24,24 @@ function Chat({ initialConversation }: { initialConversation: Conversation }): R
   const { status, data, retry, loadNextPage } = usePagedRecordIds(tables.messages, selection);
   const messageIds = useMemo(() => data && [...data].reverse(), [data]);
   const hasMessages = messageIds !== undefined && messageIds.length > 0;
-  useReplyAnnouncement(messageIds);
+  const lastMessage = useLoadedRecord(tables.messages, messageIds?.at(-1) ?? '');
+  useReplyAnnouncement(lastMessage, messageIds !== undefined);
 
   return (
-    <ChatActionsProvider conversationId={id}>
+    <ChatActionsProvider conversationId={id} lastMessage={lastMessage}>
       <FixedScreen
         header={<ChatHeader title={conversation.title} />}
         footer={<Composer conversation={conversation} hasQuickActions={hasMessages} />}
       >
         {!messageIds && <ChatPlaceholder status={status} onRetry={retry} />}
         {messageIds && !hasMessages && <ChatWelcome />}
-        {hasMessages && <MessageList messageIds={messageIds} onStartReached={loadNextPage} />}
+        {hasMessages && (
+          <MessageList
+            messageIds={messageIds}
+            endsWithReply={lastMessage?.role === 'assistant'}
+            onStartReached={loadNextPage}
+          />
+        )}
       </FixedScreen>
     </ChatActionsProvider>
   );

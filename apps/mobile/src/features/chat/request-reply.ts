@@ -72,10 +72,17 @@ export async function requestReply({
     updateLiveReply(storage, conversationId, { content: { text } });
   }
 
+  // Deleting the conversation deletes the row of its live reply.
+  const controller = new AbortController();
+  const listenerId = storage.store.addHasRowListener(null, conversationId, () => {
+    if (!hasLiveReply(storage, conversationId)) controller.abort();
+  });
+
   try {
     const earlierMessages = await readContextMessages(storage, conversationId);
     const reply = await aiClient.chat(createChatTurns([...earlierMessages, message]), {
       anonId: getSettings(storage).anonId,
+      signal: controller.signal,
       onCrisis: flagCrisis,
       onText: appendSentence,
     });
@@ -83,9 +90,11 @@ export async function requestReply({
     onSuccess();
     await commitReply(storage, id, createReplyMessage({ ...message, crisis }, reply, clock.now()));
   } catch (error) {
-    if (!hasLiveReply(storage, conversationId)) return;
+    if (controller.signal.aborted) return;
     discardLiveReply(storage, conversationId);
     saveMessageState('failed');
     onFailure(getRequestFailure(error), crisis);
+  } finally {
+    storage.store.delListener(listenerId);
   }
 }

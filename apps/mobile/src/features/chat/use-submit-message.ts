@@ -16,9 +16,12 @@ import { useOpenCrisisSheet } from '../crisis/crisis-sheet-provider';
 
 /**
  * The returned function checks the quota and consent, stores `message` and starts its request. It
- * resolves to whether the message was stored, without waiting for the reply.
+ * resolves to whether the message was stored, without waiting for the reply. `isAfterCrisis` says
+ * that the conversation's last message is flagged.
  */
-export function useSubmitMessage(): (message: UnsequencedMessage) => Promise<boolean> {
+export function useSubmitMessage(
+  isAfterCrisis: boolean,
+): (message: UnsequencedMessage) => Promise<boolean> {
   const storage = useStorage();
   const { aiClient, clock } = useServices();
   const navigation = useNavigation();
@@ -27,15 +30,17 @@ export function useSubmitMessage(): (message: UnsequencedMessage) => Promise<boo
   const openCrisisSheet = useOpenCrisisSheet();
 
   function refuseOverLimit(isCrisis: boolean): void {
-    if (isCrisis) openCrisisSheet();
+    // An answer to a flagged reply can be a bare "No", which the local guard does not flag.
+    if (isCrisis || isAfterCrisis) openCrisisSheet();
     else openPaywall({ reason: 'message' });
   }
 
   function reportFailure(failure: RequestFailure, isCrisis: boolean): void {
     const isOverLimit = failure === 'quota-exceeded';
     if (isOverLimit) recordExhaustion();
-    // The user may have gone on to Panic help, over which no Paywall opens.
-    if (isOverLimit && navigation.isFocused()) refuseOverLimit(isCrisis);
+    // The user may be in Panic help. The message is marked "Not sent" when they return.
+    if (!navigation.isFocused()) return;
+    if (isOverLimit) refuseOverLimit(isCrisis);
     else showToast('error', requestFailureMessages[failure]);
   }
 

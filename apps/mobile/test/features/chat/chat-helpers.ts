@@ -59,3 +59,13 @@ export function getComposer() {
 export function queryTypingIndicator() {
   return screen.queryByLabelText('The AI guide is writing');
 }
+
+/** Returns the messages' texts that `action` renders again, which gives them new props objects. */
+export async function listRerenderedTexts(action: () => Promise<void>) {
+  const getMessageTexts = () => screen.getAllByLabelText(/^(You|AI guide): /);
+  const propsBefore = getMessageTexts().map((element) => element.props);
+  await action();
+  return getMessageTexts()
+    .filter((element) => !propsBefore.includes(element.props))
+    .map((element) => element.props.children);
+}

@@ -120,6 +120,20 @@ describe('a crisis message over the free limit', () => {
   });
 });
 
+describe('an answer to a flagged reply, over the free limit', () => {
+  it('opens the sheet and never the Paywall', async () => {
+    const app = await renderChat({ settings: { aiCountToday: 2 } });
+    await sendMessage(CRISIS_TEXT);
+    await pressButton('Close');
+    await waitForReply();
+
+    await sendMessage('No');
+
+    expect(queryCrisisSheet()).toBeOnTheScreen();
+    expect(app.getPathname()).toBe('/chat/new');
+  });
+});
+
 describe('crisis text that cannot be sent', () => {
   it('opens the sheet offline, after a pause in typing', async () => {
     await renderChat({ configureFakes: goOffline });

@@ -58,6 +58,16 @@ describe('a failed request', () => {
     expect(screen.getByRole('button', { name: 'Retry' })).toBeEnabled();
   });
 
+  it('shows no toast over Panic help', async () => {
+    await renderChat({ configureFakes: (fakes) => (fakes.aiClient.failure = 'busy') });
+    await sendMessage('I feel tense');
+
+    await pressButton('Panic help');
+    await waitForReply();
+
+    expect(screen.queryByText('Busy, try again shortly')).toBeNull();
+  });
+
   it('stores the message as failed', async () => {
     const app = await renderChat({ configureFakes: (fakes) => (fakes.aiClient.failure = 'busy') });
 

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { OfflineNotice } from '../../../components/ai-notices';
 import { SaveFailureNotice } from '../../../components/save-failure';
@@ -9,6 +8,8 @@ import { radii, spacing } from '../../../ui/tokens';
 import { CrisisBanner } from '../../crisis/crisis-banner';
 
 interface ComposerNoticesProps {
+  /** The window's height above the keyboard. */
+  availableHeight: number;
   isFlagged: boolean;
   hasSaveFailed: boolean;
   onRetrySave: () => void;
@@ -19,13 +20,12 @@ const MAX_HEIGHT_RATIO = 0.3;
 const MIN_HEIGHT_FOR_DETAILS = 640;
 
 export function ComposerNotices({
+  availableHeight,
   isFlagged,
   hasSaveFailed,
   onRetrySave,
 }: ComposerNoticesProps): ReactElement | null {
   const isOnline = useIsOnline();
-  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const availableHeight = useWindowDimensions().height - keyboardHeight;
   if (isOnline && !isFlagged && !hasSaveFailed) return null;
   return (
     <ScrollView

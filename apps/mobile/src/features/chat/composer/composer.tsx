@@ -1,7 +1,8 @@
 import { MAX_MESSAGE_LENGTH, type Conversation } from '@cbt/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ComposerNotices } from './composer-notices';
 import { RemainingMessages } from './remaining-messages';
@@ -26,6 +27,9 @@ const FIELD_HEIGHT = 50;
 // At a larger scale the field would show only two lines of a message.
 const MAX_FONT_SCALE = 1.5;
 
+// Above the keyboard of a small phone, the chips and the quota would leave no room for messages.
+const MIN_HEIGHT_FOR_EXTRAS = 440;
+
 function QuickActionChips(): ReactElement | null {
   const quickActions = useQuickActions();
   if (quickActions.every((action) => action.disabled)) return null;
@@ -42,6 +46,9 @@ function QuickActionChips(): ReactElement | null {
 export function Composer({ conversation, hasQuickActions }: ComposerProps): ReactElement {
   const colors = useColors();
   const isOnline = useIsOnline();
+  const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
+  const availableHeight = useWindowDimensions().height - keyboardHeight;
+  const hasExtras = availableHeight >= MIN_HEIGHT_FOR_EXTRAS;
   const [isFocused, setIsFocused] = useState(false);
   const { text, isTooLong, canSend, isFlagged, hasSaveFailed, changeText, sendMessage, retrySave } =
     useComposer(conversation);
@@ -51,11 +58,12 @@ export function Composer({ conversation, hasQuickActions }: ComposerProps): Reac
   return (
     <>
       <ComposerNotices
+        availableHeight={availableHeight}
         isFlagged={isFlagged}
         hasSaveFailed={hasSaveFailed}
         onRetrySave={retrySave}
       />
-      {hasQuickActions && text === '' && <QuickActionChips />}
+      {hasExtras && hasQuickActions && text === '' && <QuickActionChips />}
       <Row gap="sm" align="flex-end">
         <View style={[styles.field, { backgroundColor: colors.surface, borderColor }]}>
           <TextArea
@@ -82,7 +90,7 @@ export function Composer({ conversation, hasQuickActions }: ComposerProps): Reac
       </Row>
       <CharacterCount length={text.length} limit={MAX_MESSAGE_LENGTH} />
       {isTooLong && <FieldError message="Too long to send." />}
-      {isOnline && !isFlagged && !isTooLong && <RemainingMessages />}
+      {hasExtras && isOnline && !isFlagged && !isTooLong && <RemainingMessages />}
     </>
   );
 }

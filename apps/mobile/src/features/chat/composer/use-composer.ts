@@ -1,5 +1,5 @@
 import { detectCrisisRisk, isBlank, MAX_MESSAGE_LENGTH, type Conversation } from '@cbt/core';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '../../../services/services';
 import { useIsOnline, useObservable } from '../../../services/use-device-state';
@@ -32,6 +32,7 @@ export function useComposer(conversation: Conversation): ComposerState {
   const autosaver = useAutosaver(saveUnsentText);
   const saveStatus = useObservable(autosaver.status);
   const [text, setText] = useState(conversation.unsentText);
+  const latestText = useRef(text);
   const [isFlagged, setIsFlagged] = useState(false);
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
   const isSendAvailable = isOnline && !isAwaitingReply && !isTooLong;
@@ -48,6 +49,7 @@ export function useComposer(conversation: Conversation): ComposerState {
   }, [text, isSendAvailable, isFlagged, openCrisisSheet]);
 
   function changeText(unsentText: string): void {
+    latestText.current = unsentText;
     setText(unsentText);
     if (isBlank(unsentText)) setIsFlagged(false);
     autosaver.schedule({ ...conversation, unsentText, updatedAt: clock.now().toISOString() });
@@ -62,7 +64,8 @@ export function useComposer(conversation: Conversation): ComposerState {
       if (!aiConsent) return;
     }
     if (!(await sendText(text, isCrisis))) return;
-    changeText('');
+    // Keep whatever was typed while the message was being stored.
+    changeText(latestText.current.replace(text, ''));
     await autosaver.flush();
   }
 

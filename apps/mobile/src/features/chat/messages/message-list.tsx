@@ -9,13 +9,18 @@ import { useAutoScroll } from './use-auto-scroll';
 interface MessageListProps {
   /** Oldest first. */
   messageIds: string[];
+  endsWithReply: boolean;
   onStartReached: () => void;
 }
 
-export function MessageList({ messageIds, onStartReached }: MessageListProps): ReactElement {
+export function MessageList({
+  messageIds,
+  endsWithReply,
+  onStartReached,
+}: MessageListProps): ReactElement {
   const [selectedMessage, setSelectedMessage] = useState<Message>();
   const lastId = messageIds.at(-1);
-  const autoScrollProps = useAutoScroll(lastId);
+  const autoScrollProps = useAutoScroll(endsWithReply ? messageIds.at(-2) : lastId);
   return (
     <>
       <FlashList

@@ -1,4 +1,4 @@
-import { findExercise, type Message } from '@cbt/core';
+import { listCardExercises, type Message } from '@cbt/core';
 import type { ReactElement } from 'react';
 
 import { ReplyText } from './reply-text';
@@ -12,15 +12,12 @@ interface ReplyMessageProps {
 }
 
 export function ReplyMessage({ message, onOpenOptions }: ReplyMessageProps): ReactElement {
-  const { id, text, crisis, cards, miniPlan } = message;
-  const exercises = cards
-    .filter((card) => card.type === 'exercise')
-    .flatMap((card) => findExercise(card.ref) ?? []);
+  const { id, text, crisis, miniPlan } = message;
   return (
     <>
       {crisis && <CrisisBanner />}
       <ReplyText text={text} onOpenOptions={onOpenOptions} />
-      {exercises.map((exercise) => (
+      {listCardExercises(message).map((exercise) => (
         <ExerciseCard key={exercise.id} exercise={exercise} destination="player" />
       ))}
       {miniPlan && <ProposedPlanCard planId={id} proposedPlan={miniPlan} />}

@@ -13,9 +13,9 @@ const END_THRESHOLD = 48;
 
 /**
  * Returns list props that keep the end in view until the user scrolls up, and again whenever
- * `lastId` changes. FlashList 2.0's own autoscroll skips growth within 100 ms of a scroll event.
+ * they send a message. FlashList 2.0's own autoscroll skips growth within 100 ms of a scroll event.
  */
-export function useAutoScroll(lastId: string | undefined): AutoScrollProps {
+export function useAutoScroll(lastUserMessageId: string | undefined): AutoScrollProps {
   const ref = useRef<FlashListRef<string>>(null);
   const isEnabled = useRef(true);
   const previousOffset = useRef(0);
@@ -28,7 +28,7 @@ export function useAutoScroll(lastId: string | undefined): AutoScrollProps {
   useEffect(() => {
     isEnabled.current = true;
     scrollToEnd();
-  }, [lastId, scrollToEnd]);
+  }, [lastUserMessageId, scrollToEnd]);
 
   return {
     ref,
