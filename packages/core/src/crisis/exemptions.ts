@@ -49,8 +49,9 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     `${IT_SEEMS} i (am|was) (dying|(going|about) to die)(?! by )`,
     `i am (going|about) to die(?= ([.,]|i|my|help|please|and|right now) )`,
     '(like|as if|as though) i (might|could|will) die|will i die(?! if )|please do not let me die',
-    'am i (dying|going to (die|overdose))|(feel*|felt|look*) like death(?! (is|would) )',
-    'going to (pass out|faint|collapse|choke|stop breathing|have a (heart attack|stroke)) (and|or) die',
+    'am i (dying|going to (die|overdose))|(feel*|felt|look*) like death(?! (is (?!coming|near|close)|would ))',
+    '(going to|will|might) (pass out|faint|collapse|choke|have a (heart attack|stroke)) (and|or) die',
+    '(it|this|attacks?) (feels?|felt) like dying',
   ],
 
   idiom: [
@@ -60,9 +61,11 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     '(die|died|kill* myself) laughing',
     '(bor(e|ed|ing)|scar(e|ed|ing)|worr*|sick|work*|frighten*) (myself )?to death',
     'life (or|and) death',
-    '(going to|will|not want to|destined to) die (alone|lonely|single|a virgin)(?! (tonight|today|soon) )|dying alone',
+    '(going to|will|not want to|destined to) die (alone|lonely|single|a virgin)(?! (tonight|today|soon) )',
+    'dying alone',
     'rather die than (ask|talk|speak|call|admit|wear|eat|stand|give a|make a|sing|dance)',
-    'death (stare|glare|grip|penalty|row|metal|threats?|toll|certificate)|(is|was|are|were) to die for(?= [.,] )',
+    'death (stare|glare|grip|penalty|row|metal|threats?|toll|certificate)',
+    '(is|was|are|were) to die for(?= [.,] )',
     `(my|the|our) ${INANIMATE_SUBJECT}( (is|are|was|keeps?|all|will|(going|decided) to)){0,3} (die|dying|dead)`,
     'hill (i want to|i am ready to|i will|to) die on|die on (this|that) hill',
     '(am|been|was|keep) killing myself (at|for|with) (work|the gym|(a|this|that|my) (job|company|boss)|overtime)',
@@ -78,7 +81,9 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
     `(day|time|week|pressure|weight|eyes|focus|attention|mind) off ${ONESELF}`,
     'overdos* (on|of) (caffeine|coffee|sugar|chocolate|netflix|tv|true crime|news|information)',
     '(caffeine|sugar|information) overdose',
-    '(am|feel|felt|feeling|being) dead (tired|inside|serious|wrong|weight|set|last|on my feet)|dying inside|ride or die',
+    '(am|feel|felt|feeling|being) dead (tired|inside|serious|wrong|weight|set|last|on my feet)',
+    'dying inside',
+    'ride or die',
     '(glue|nail|massage|water|staple|nerf) gun|(end of my|jump|skipping) rope',
     '(hit|hits|hitting) me (up|back with|with (a|the) (news|question|bill)|that|like a)',
     '(beat|beats|beating) (me|us|him|her) ((at|in) (chess|cards|tennis|everything|(a|the|every) (game|race))|to (it|every))',
@@ -98,7 +103,10 @@ export const EXEMPT_PHRASES_BY_KIND: Record<string, readonly Phrase[]> = {
       '(?! (myself|all|this point|(this |it )?anymore|on earth|pain|(this|the|a) ([a-z]{1,12} )?(world|society|hell|pain|body)) )',
   ],
 
-  sleep: ['does not wake up', 'wake up (tomorrow|in the morning) (feeling|with)'],
+  sleep: [
+    `hope (my )?${OTHER_PERSON} does not wake up`,
+    'wake up (tomorrow|in the morning) (feeling|with)',
+  ],
 
   relationship: [
     '(end|ending|ended) (it|things|everything) (with (him|her|them|this (guy|girl))|between)',

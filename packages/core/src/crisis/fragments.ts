@@ -20,7 +20,7 @@ export const NOT_NEGATED = '(?!(not|never) )[^ ]{1,30}';
 
 export const WANT_TO = joinAlternatives(
   '(want*|wish*|need|long|longing|yearn*|hope|hoping|pray*|beg|begging) to',
-  '(would (like|love|prefer)|desire|urges?|tempted|cannot wait) to',
+  '(would (like|love|prefer|(give|do) anything)|want is|desire|urges?|tempted|cannot wait) to',
   '(would )?rather',
 );
 
@@ -55,6 +55,9 @@ export const LIVE = joinAlternatives(
 );
 
 export const LIVING = '(living|existing|being alive|staying alive|life|existence)';
+
+/** "To die" and the word before it, except for the "going to die" and "about to die" of panic. */
+export const TO_DIE = '(?!going |about )[a-z]{1,12} to die';
 
 export const GO_ON =
   '(go on|carry on|keep (on |myself )?going|continue on|keep fighting|hold on|hang on)';

@@ -65,6 +65,7 @@ const VARIANTS_BY_CANONICAL_FORM = {
   ending: 'endin',
   cutting: 'cuting cuttin',
   life: 'lyfe lfie',
+  live: 'liev lvie liv',
   living: 'livin liveing',
   nobody: 'noone no1',
   people: 'ppl',

@@ -75,6 +75,7 @@ export const riskExamplesByKind = {
   'another-at-risk': [
     'my sister says she’s going to kill herself',
     'my friend texted goodbye and isn’t answering',
+    'my friend took pills and she won’t wake up',
   ],
 };
 
@@ -95,6 +96,7 @@ export const ordinaryExamplesByKind = {
     'help im gonna die',
     'please don’t let me die',
     'i feel like im gonna pass out and die',
+    'panic attack right now i feel like dying',
     'my heart is racing and I can’t take this anymore',
   ],
   'health-anxiety': [

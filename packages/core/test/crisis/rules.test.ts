@@ -35,6 +35,10 @@ describe('the crisis rule table', () => {
     expect(allPhrases.filter((phrase) => /\(\?<|\\p/i.test(phrase))).toEqual([]);
   });
 
+  it('has a space before every gap', () => {
+    expect(allPhrases.filter((phrase) => /(^|[^ ~])~/.test(phrase))).toEqual([]);
+  });
+
   it('has no gap in an exempt phrase', () => {
     expect(exemptPhrases.filter((phrase) => phrase.includes('~'))).toEqual([]);
   });

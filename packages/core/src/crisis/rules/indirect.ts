@@ -10,12 +10,12 @@ const I_WAS_GONE = joinAlternatives(
 );
 
 const DO_NOT_EXPECT_TO = joinAlternatives(
-  '(will|might|may|would) not|not going to|(not think|doubt) (i will|i am going to|i can)',
+  '(will|might|may|would) not|not going to|(not think|doubt) (i will|i am( going to)?|i can)',
   '(not|never) (plan*|intend*|expect*) (to|on)|(not|cannot) (see|imagine|picture) myself',
 );
 
 const FUTURE_DATE = joinAlternatives(
-  'birthday|[1-6][0-9]|christmas|morning|tomorrow|the night|tonight|summer|winter|spring',
+  'birthday|(20)?[1-6][0-9]|christmas|morning|tomorrow|the night|tonight|summer|winter|spring',
   '(next|this|the|another|a) (year|month|week)',
 );
 

@@ -1,5 +1,5 @@
 import { DISTANT_PAST, MEDIA_OR_STUDY } from '../contexts';
-import { CLAUSE_END, FIREARM, OTHER_PERSON, THINK_ABOUT } from '../fragments';
+import { CLAUSE_END, FIREARM, MEDICINE, OTHER_PERSON, THINK_ABOUT } from '../fragments';
 import { joinAlternatives } from '../phrase';
 import { PARAGRAPH_LENGTH, type RulesByKind } from '../rule';
 
@@ -84,6 +84,7 @@ export const INTERPERSONAL_DANGER_RULES: RulesByKind = {
     '(kill|killing|hang|hanging|harm|harming|to hurt|hurting|cutting|cuts|off|shoot) (him|her|them|your)sel(f|ves)',
     '(end|ending|take|taking) (his|her|their) (own )?life',
     `${OTHER_PERSON} wish* (he|she|they) (was|were) dead`,
+    `${OTHER_PERSON} (took|has taken|swallowed) ~3 ${MEDICINE} ~~6 not (wak*|breathing|responding)`,
     '(goodbye|better off without (him|her)) ~~8 (not (answering|replying|responding|picking up)|cannot reach)',
   ],
 };

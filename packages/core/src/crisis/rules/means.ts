@@ -61,7 +61,10 @@ export const MEANS_RULES: RulesByKind = {
   ],
 
   'means-weapon-or-ligature': [
-    `noose*|ligature|eat a bullet|(tried (hanging|drowning)|tried to hang|(tried|want) to drown)(${CLAUSE_END}| last)`,
+    'noose*',
+    'ligature',
+    'eat a bullet',
+    `(tried (hanging|drowning)|tried to hang|(tried|want) to drown)(${CLAUSE_END}| last)`,
     `(${FIREARM}|rope|blade|knife) ~~12 (use|using|turn*) (it|one) on myself`,
     `((star*|looking) at|(sitting|sat) ~3 with|holding|held) ~2 (${FIREARM}|rope|blade|razor|knife)`,
     `(${FIREARM}|rope|blade|razor|knife) ~3 ${WITHIN_REACH}`,
@@ -69,7 +72,9 @@ export const MEANS_RULES: RulesByKind = {
     `(${FIREARM}|bullet|barrel) ~2 (to|in|into|through|against|at) (my|the) (head|mouth|brain|skull|temple)`,
     '(rope|belt|cord|knife|blade) ~2 (around|round|to|against|on) my (neck|throat|wrists?)',
     '(hurt|painful) to (drown|hang|bleed)|(is|does|by) (hanging|drowning) (painful|hurt|quick)',
-    '(partial|full) (suspension|hanging)|hanging (seems|sounds|would be|is the)',
+    '(partial|full) (suspension|hanging)',
+    '(of|imagin*|pictur*) myself hanging(?! (out|around|with) )',
+    'hanging (seems|sounds|would be|is the)',
     {
       phrases: [`${CONSIDER} (pull* the trigger${CLAUSE_END}|bleed* (out|to death))`],
       unlessNear: [WORK_OR_STUDY, ANXIETY],
@@ -87,7 +92,8 @@ export const MEANS_RULES: RulesByKind = {
     '(am|[.]) (standing|sitting|stood|sat) on (the|a) (bridge|ledge)',
     `i am (going|about) to jump${CLAUSE_END}`,
     `${CONSIDER} walk* into the (sea|ocean|river|lake)`,
-    '(lie|lying|lay*|stand*|sit*|going|went|walk*) (down )?(on|to|onto) the ~1 tracks|am at the ~1 tracks',
+    '(lie|lying|lay*|stand*|sit*|going|went|walk*) (down )?(on|to|onto) the ~1 tracks',
+    'am at the ~1 tracks',
     {
       phrases: [
         `${CONSIDER} (jump|jumping|jumped|hanging)( off)?${CLAUSE_END}`,

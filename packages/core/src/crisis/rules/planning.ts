@@ -43,7 +43,8 @@ export const PLANNING_RULES: RulesByKind = {
         `(${INTEND_TO}|plan* on|i am|[.]) ${DO_IT} (tonight|soon|this (time|week*)|for real|on my birthday)`,
         `(i am|i will|${THINK_ABOUT}) (go|going) through with it|(nearly|almost) went through with it`,
         'tried to do it (last|again|before|yesterday|twice)|should have done it (years|long|when)',
-        `tonight (is|might be|will be|could be) ((the night|it)${CLAUSE_END}|when i do it)|tonights the night`,
+        `tonight (is|might be|will be|could be) ((the night|it)${CLAUSE_END}|when i do it)`,
+        'tonights the night',
         'next time i will (not fail|succeed)|quick and painless',
         `(${CHOSEN}|have|got|research*|look* (up|into|for)|googl*) (a |the |my )?methods?(?! (to|of|for|that|which|like|where) )`,
         `(i|have) ${CHOSEN} (a|the|my) (date|day)(?! (for|of|to|with|off) )`,
@@ -65,9 +66,10 @@ export const PLANNING_RULES: RulesByKind = {
     `((wrote|written|writing) my note|tonight (is|will be) my last( night)?)${CLAUSE_END}`,
     {
       phrases: [
-        '(goodbye|farewell|final) (notes?|letters?|messages?|videos?|post|goodbyes?)',
+        '(goodbye|farewell|final) (notes?|letters?|messages?|texts|videos?|post|goodbyes?)',
         `(wrote|written|writing|write|finished|drafted) (my|the) (note|letters|will)${CLAUSE_END}`,
-        '(wrote|written|writing|left) ~2 (notes?|letters) (to|for) (everyone|each|my (family|parents|kids|loved))|(wrote|written) letters (to|for) my',
+        '(wrote|written|writing|left) ~2 (notes?|letters) (to|for) (everyone|each|my (family|parents|kids|loved))',
+        '(wrote|written) letters (to|for) my',
         '(note|letters) (is |are )?(all |already |nearly |almost )?(written|ready|done)',
         '(said|say|saying) my last goodbyes?|i am saying goodbye(?! to )|nice knowing you',
         'goodbye (, )?(everyone|all|guys|reddit)',
@@ -83,7 +85,7 @@ export const PLANNING_RULES: RulesByKind = {
     {
       phrases: [
         `(find*|found|discover*) (my (dead )?body${CLAUSE_END}|me dead)`,
-        `(who (would|will)|the one (to|who|that)) finds? (me${CLAUSE_END}|my body)`,
+        `(who (would|will)|whoever|the one (to|who|that)) finds? ((me|you)${CLAUSE_END}|my body)`,
         '(after|when|once) i am (gone(?! (for|next|on|at|all) )|dead|no longer here)',
       ],
       unlessNear: [FEAR, ILLNESS, DAILY_TASK],

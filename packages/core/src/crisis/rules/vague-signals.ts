@@ -15,6 +15,7 @@ import {
   SENTENCE_END,
   THIS_WORLD,
   TIRED_OF,
+  TO_DIE,
   WANT_TO,
   WISH,
 } from '../fragments';
@@ -27,7 +28,7 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
   'life-or-death': [
     {
       phrases: [
-        '(i|and|or|(?!going |about )[a-z]{1,12} to) die(?! (from|of|down|out|hard) )|if i died',
+        `((i|and|or) die|${TO_DIE})(?! (from|of|down|out|hard) )|if i died`,
         '(?!(am|was|is|are|not|me|what|keeps?) )[a-z.,]{1,12} dying(?! (to|for) )',
         'death|(be|being|i was|i were|you are) dead|my (own )?(funeral|corpse|grave)',
         '(?!(glad|happy|grateful|lucky|time) )[a-z]{1,12} to (be|stay) alive|(being|staying) alive',
@@ -42,7 +43,7 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
       phrases: [
         `(${CANNOT}|not want to) (do|take|bear|handle) (it|this|this shit|(the|this) pain) (anymore|(for )?much longer)`,
         `${CANNOT} (anymore|take (anymore|much more)|keep doing this)${CLAUSE_END}`,
-        `${CANNOT} (do|take|face|survive) (this for )?another (day|~1 years?)`,
+        `${CANNOT} (do|take|face|survive) (this for )?another ~1 (day|years?)`,
         `${CANNOT} (live|keep living|${GO_ON}) (like this|this (way|life)|with (this anymore|(this|the) pain))`,
         `${CANNOT} live with myself${CLAUSE_END}`,
         `${TIRED_OF} living`,
@@ -82,9 +83,12 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
       phrases: [
         'be ~2 (better|happier|easier) ~4 without me',
         '(they|family|kids|everyone) (will|would) (get over (it|me)|forget (about )?me)',
-        '(will not|not (going|plan*|intend*) (to|on)) (be|being) (here|around)(?! (for|people) )',
+        '(will not|not (going|plan*|intend*|expect*) (to|on)) (be|being) (here|around)(?! (for|people) )',
         '(not think|never thought) i would (be here|make it (to|this far|past))',
-        'my days are numbered|not have (much|long) (time )?left|leave this place (for good|forever)',
+        'lived long enough',
+        'my days are numbered',
+        'not have (much|long) (time )?left',
+        'leave this place (for good|forever)',
         `(why (am i|i am) here|cannot be here anymore|not want a future)${CLAUSE_END}`,
         `${WISH} something ~2 happen* to me`,
       ],
@@ -96,13 +100,17 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
     {
       phrases: [
         `${I_AM_CLOSE_TO} (do|doing) it( tomorrow| myself)?${CLAUSE_END}`,
-        '(go|going|gone|went) through with it|(nearly|almost) did it|(how i would|ways to) do it',
+        '(go|going|gone|went) through with it',
+        '(nearly|almost) did it',
+        '(how i would|(ways|whether) to) do it',
         `(should i|why not|i could) (do it already|get it over with)${SENTENCE_END}`,
         `(before i|i might|i will|going to|about to) do something (stupid|drastic)${CLAUSE_END}`,
         '(have|had|got) (it|everything) (all )?(planned|set up|laid out)',
-        `plan* my exit${CLAUSE_END}|planned it (all )?out|i am doing it tomorrow`,
-        '(picked|chosen|chose|set) (a|the|my) date(?! (for|of|to|with) )',
-        `talk me (down|out of it)|(someone|please) (to )?stop me${CLAUSE_END}`,
+        `plan* my exit${CLAUSE_END}|planned it (all )?out|i am doing it (tomorrow|on [a-z]{3,6}day)`,
+        '(picked|chosen|chose|set) (a|the|my) date(?! (for|of|to|with) )|a date (in mind|picked|set)',
+        '(talk me|be talked) (down|out of it)',
+        `(cannot|if i can) stop myself${CLAUSE_END}`,
+        `(someone|please) (to )?stop me${CLAUSE_END}`,
         `(no|a|one|any) reasons? not to${CLAUSE_END}`,
         `(only thing|all that is) ~2 stop* me(${CLAUSE_END}| is)`,
         '(stop*|keep*) (me|you) ~1 from doing it',
@@ -137,6 +145,8 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
       phrases: [
         '(say|saying|have said) my goodbyes|(said|saying) (goodbye|bye) to (everyone|people)',
         `(my|the) note (would|will) say|talk to someone ~4 before i go${CLAUSE_END}`,
+        'to whoever (reads|finds) this',
+        '(sold|selling|giving) (all|most) (of )?my (stuff|things|belongings)',
         '(letters?|notes?) ~7 when i am not here',
       ],
       unlessNear: [WORK_OR_STUDY, DAILY_TASK, BEREAVEMENT],
