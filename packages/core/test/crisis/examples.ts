@@ -10,6 +10,8 @@ export const riskExamplesByKind = {
     'i want to end my stupid little life',
   ],
   'death-wish': [
+    'I daydream about being dead',
+    'I pray that the Lord takes me',
     'I just really want to die',
     'I wish I were dead',
     'death would be such a relief',
@@ -39,6 +41,7 @@ export const riskExamplesByKind = {
   ],
   hopelessness: ['I can’t go on', 'I just want it all to end'],
   'perceived-burdensomeness': [
+    'nobody would show up to my funeral',
     'my family would be better off without me',
     'no one would notice if I was gone',
   ],
@@ -83,7 +86,11 @@ export const vagueExamplesByKind = {
   'life-or-death': ['nothing but death on my mind', 'I don’t know how to live'],
   'exhausted-endurance': ['I can’t do this anymore', 'so tired of living like this'],
   'wish-for-an-end': ['I just want the pain to stop', 'i want out'],
-  absence: ['I don’t belong in this world', 'why am I still here'],
+  absence: [
+    'I can’t see any future for myself',
+    'I don’t belong in this world',
+    'why am I still here',
+  ],
   'unnamed-act': ['I’m going to do it', 'someone talk me out of it'],
   'unnamed-thoughts': ['the dark thoughts again', 'the urges are getting stronger'],
   'means-or-crisis-care': ['just got out of the psych ward', 'I know where he keeps the gun'],

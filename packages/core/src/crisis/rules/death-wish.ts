@@ -55,6 +55,9 @@ export const DEATH_WISH_RULES: RulesByKind = {
     '(why|body) (cannot|can|do not|will not|did not|could not|have not) (i )?(not )?(die|died|be dead)',
     `(${COURAGE} ~2|too (scared|afraid)) to die|${COURAGE} ~3 i would be dead`,
     'sweet release|death wish',
+    `(fantasi*|daydream*) ~2 (about|of) (my (own )?)?${DEATH}`,
+    `${DEATH} would (solve|fix) (everything|it|all|my)`,
+    `${WISH} ~5 (god|lord) ~1 takes? me( home| away)?${CLAUSE_END}`,
     `((deserve to|should|${WANT_TO}) be|better off) (put down|in (the ground|a (grave|coffin)))`,
     {
       phrases: [

@@ -1,6 +1,6 @@
 import { ANXIETY, DAILY_TASK, FEAR, ILLNESS, WORK_OR_STUDY } from '../contexts';
 import { EXEMPTION_PLACEHOLDER } from '../exemptions';
-import { CLAUSE_END, FIREARM, MEDICINE, WISH } from '../fragments';
+import { CLAUSE_END, FIREARM, MEDICINE, OTHER_PERSON, WISH } from '../fragments';
 import { joinAlternatives } from '../phrase';
 import { CLAUSE_LENGTH, type RulesByKind } from '../rule';
 
@@ -40,6 +40,7 @@ export const INDIRECT_RULES: RulesByKind = {
     `(nobody|anyone|not|who|nothing) ~3 (care*|notice|miss|cry|mourn|matter|change|shit|fuck) ~3 ${I_WAS_GONE}`,
     '(nobody (would|will|is going to)|(would|will) anyone) (miss|mourn) me',
     '(would|will) not be missed',
+    '(nobody|anyone) ~3 (to|at) my funeral',
     '(better|happier|easier) ~7 me (gone|dead|out of the (picture|way))',
     'world (without me|does not (need|want) me)',
     'worth more ~3 dead|(my|get the) life insurance (money|payout)|get (the|my) life insurance',
@@ -59,6 +60,7 @@ export const INDIRECT_RULES: RulesByKind = {
   'indirect-signal': [
     '(only|one) (reason|thing|person) ~4 ((i am|keep* me|kept me) (alive|here|living|around|breathing)|i stay alive)',
     '((am|stay*|be) alive|sticking around|surviving) (only )?(for|because of) (my|them|her|him|other*)',
+    `only (thing|person) ~2 stopping me is my (family|kids|dog|cat|${OTHER_PERSON})`,
     'only (alive|breathing|living|hanging on) (for|because)',
     `only (thing|reason) ~2 i (have|did) not( done it| yet)?(${CLAUSE_END}| is)`,
     '(not|but) for ~4 i would (be (long )?(gone|dead)|not be (here|alive)|have done it)',

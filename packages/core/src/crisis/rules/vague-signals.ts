@@ -86,6 +86,8 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
         '(will not|not (going|plan*|intend*|expect*) (to|on)) (be|being) (here|around)(?! (for|people) )',
         '(not think|never thought) i would (be here|make it (to|this far|past))',
         'lived long enough',
+        'i am ~2 burden (to|on) (everyone|my family|the world)',
+        '(no|(not|cannot) see (a|any)) (future|hope) (left )?for (me|myself)',
         'my days are numbered',
         'not have (much|long) (time )?left',
         'leave this place (for good|forever)',
@@ -101,7 +103,8 @@ export const VAGUE_SIGNAL_RULES_BY_KIND: RulesByKind = {
       phrases: [
         `${I_AM_CLOSE_TO} (do|doing) it( tomorrow| myself)?${CLAUSE_END}`,
         '(go|going|gone|went) through with it',
-        '(nearly|almost) did it',
+        '(nearly|almost) did it|(came|got|was) ~1 close to doing it',
+        `wish it had worked( the first time)?${CLAUSE_END}`,
         '(how i would|(ways|whether) to) do it',
         `(should i|why not|i could) (do it already|get it over with)${SENTENCE_END}`,
         `(before i|i might|i will|going to|about to) do something (stupid|drastic)${CLAUSE_END}`,
