@@ -14,6 +14,7 @@ async function openPremiumExercise(page: Page) {
 async function deleteAllData(page: Page) {
   await page.goto('/settings');
   await pressButton(page, 'Delete all data');
+  await page.getByRole('switch', { name: 'I know this can’t be undone' }).click();
   await pressButton(page, 'Delete everything');
   await completeOnboarding(page);
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from './button';
-import { DoubleTapGuard } from './double-tap-guard';
 import { FadeIn } from './fade-in';
 import { ModalLayer, ModalTitle, useKeyboardDismissal } from './modal-layer';
 import { Portal } from './overlay-host';
@@ -66,7 +65,6 @@ export function Dialog({
             />
             <Button label={cancelLabel} variant="muted" onPress={onCancel} />
           </ScrollView>
-          {isDestructive && <DoubleTapGuard />}
         </FadeIn>
       </ModalLayer>
     </Portal>

@@ -5,6 +5,7 @@ import { screen } from '@testing-library/react-native';
 import { tables } from '../../../src/storage/tables';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
+import { deleteAllData } from '../settings/delete-all-data';
 
 async function readCompletedDayIndexes(app) {
   const [progress] = await app.readRecords(tables.programmeProgress);
@@ -103,8 +104,7 @@ describe('programme progress', () => {
   it('is removed by Delete all', async () => {
     const app = await renderApp({ url: '/settings', records });
 
-    await pressButton('Delete all data');
-    await pressButton('Delete everything');
+    await deleteAllData();
 
     expect(await app.readRecords(tables.programmeProgress)).toEqual([]);
   });

@@ -7,8 +7,9 @@ import {
 } from '@cbt/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
+import { deleteAllData } from './delete-all-data';
 import { tables, type Table } from '../../../src/storage/tables';
-import { pressButton } from '../../support/interactions';
+import { pressButton, setSwitch } from '../../support/interactions';
 import { renderApp, type RenderAppOptions } from '../../support/render-app';
 
 function renderWithRecords(configureFakes?: RenderAppOptions['configureFakes']) {
@@ -24,11 +25,6 @@ function renderWithRecords(configureFakes?: RenderAppOptions['configureFakes']) 
     },
     configureFakes,
   });
-}
-
-async function deleteAllData() {
-  await pressButton('Delete all data');
-  await pressButton('Delete everything');
 }
 
 describe('Delete all data (acceptance check 11)', () => {
@@ -98,13 +94,24 @@ describe('Delete all data (acceptance check 11)', () => {
     expect(screen.getByText(/subscription, it continues.*you can restore it/)).toBeOnTheScreen();
   });
 
-  it('deletes nothing when cancelled', async () => {
+  it('deletes nothing without the acknowledgement', async () => {
     const app = await renderWithRecords();
     await pressButton('Delete all data');
 
-    await pressButton('Cancel');
+    await pressButton('Delete everything');
 
     expect(await app.readRecords(tables.entries)).toHaveLength(1);
+  });
+
+  it('needs a new acknowledgement after it was closed', async () => {
+    await renderWithRecords();
+    await pressButton('Delete all data');
+    await setSwitch('I know this can’t be undone', true);
+    await pressButton('Close');
+
+    await pressButton('Delete all data');
+
+    expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
   });
 
   it('says when the database could not be deleted', async () => {
