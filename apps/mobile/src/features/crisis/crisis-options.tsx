@@ -5,9 +5,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ContactActions } from './contact-actions';
 import { EmergencyGuidance } from './emergency-guidance';
+import { UnlockButton } from './unlock-button';
 import { useSafetyAccess } from './use-safety-access';
 import { LoadFailureNotice } from '../../components/load-failure-notice';
 import { useServices } from '../../services/services';
@@ -27,6 +29,10 @@ interface CrisisOptionsProps {
 
 const HELPLINE_HOST = 'findahelpline.com';
 const HELPLINE_LABEL = 'Find a crisis line near you';
+const ADVICE_TEXT =
+  'If you might hurt yourself or you’re in danger, call your local emergency number or a crisis line now. A person can help in ways this app can’t.';
+// Below this window height at 100% text, the buttons precede the advice so that they are in view.
+const COMPACT_HEIGHT = 600;
 
 function OptionList({
   contacts,
@@ -38,6 +44,8 @@ function OptionList({
   const { canRead, canEdit, isHiddenByLock } = useSafetyAccess();
   const isOnline = useIsOnline();
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const hasContacts = contacts.length > 0;
   const isHelplinePrimary = isOnline && !hasContacts;
 
@@ -47,12 +55,14 @@ function OptionList({
 
   return (
     <>
+      {!isCompact && <Text>{ADVICE_TEXT}</Text>}
       {contacts.map((contact, index) => (
         <ContactActions key={contact.id} contact={contact} isPrimary={index === 0} />
       ))}
       {isHelplinePrimary && (
         <Button role="link" label={HELPLINE_LABEL} icon={Globe} onPress={openHelplineDirectory} />
       )}
+      {isHiddenByLock && <UnlockButton />}
       {hasLinkFailed && (
         <Notice
           tone="danger"
@@ -61,6 +71,7 @@ function OptionList({
           message={`Type ${HELPLINE_HOST} into any browser.`}
         />
       )}
+      {isCompact && <Text>{ADVICE_TEXT}</Text>}
       {!hasContacts && <EmergencyGuidance />}
       <ListGroup>
         {!isHelplinePrimary && (
@@ -79,11 +90,6 @@ function OptionList({
         )}
         <ListRow icon={Wind} title="Breathe with me" onPress={onBreathe} />
       </ListGroup>
-      {isHiddenByLock && (
-        <Text variant="caption" color="textSecondary" align="center">
-          Unlock the app to see your contacts and safety plan.
-        </Text>
-      )}
     </>
   );
 }

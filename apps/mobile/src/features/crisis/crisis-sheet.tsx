@@ -7,7 +7,6 @@ import { useSafetyAccess } from './use-safety-access';
 import { useOptionalSettings } from '../../storage/settings';
 import { IconBadge } from '../../ui/icon-badge';
 import { Sheet } from '../../ui/sheet';
-import { Text } from '../../ui/text';
 import { ContactSheet } from '../safety-plan/contact-sheet';
 import { PlanReaderSheet } from '../safety-plan/plan-reader-sheet';
 
@@ -52,10 +51,6 @@ export function CrisisSheet({
         badge={<IconBadge icon={HeartHandshake} tone="rose" size={52} />}
         onClose={onClose}
       >
-        <Text>
-          If you might hurt yourself or you’re in danger, call your local emergency number or a
-          crisis line now. A person can help in ways this app can’t.
-        </Text>
         <CrisisOptions
           onOpenPlan={() => setPage('plan')}
           onAddContact={() => setPage('new-contact')}

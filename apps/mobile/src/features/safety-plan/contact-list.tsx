@@ -1,4 +1,5 @@
 import type { CrisisContact } from '@cbt/core';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
@@ -28,6 +29,7 @@ export function ContactList(): ReactElement {
               leading={<IconBadge icon={UserRound} tone="rose" size={36} />}
               title={contact.name}
               subtitle={contact.phoneNumber}
+              trailingIcon={PencilLine}
               onPress={() => setOpenSheet({ contact })}
             />
           ))}

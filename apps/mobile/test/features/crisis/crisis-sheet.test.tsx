@@ -181,6 +181,23 @@ describe('Crisis sheet while the app is locked', () => {
     expect(screen.queryByRole('button', { name: /Maya|safety plan/ })).not.toBeOnTheScreen();
   });
 
+  it('offers to call a contact after unlocking within Panic help', async () => {
+    const { fakes } = await openLockedCrisisSheet(false, { records });
+    fakes.authenticator.result = 'success';
+
+    await pressButton('Unlock my contacts and plan');
+
+    expect(screen.getByRole('button', { name: /^Call Maya/ })).toBeOnTheScreen();
+  });
+
+  it('keeps the contacts hidden after a failed unlock', async () => {
+    await openLockedCrisisSheet(false, { records });
+
+    await pressButton('Unlock my contacts and plan');
+
+    expect(screen.queryByText(/Maya/)).not.toBeOnTheScreen();
+  });
+
   it('shows the contacts and the plan if the user chose that', async () => {
     await openLockedCrisisSheet(true, { records });
 

@@ -1,0 +1,18 @@
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import type { ReactElement } from 'react';
+
+import { Button } from '../../ui/button';
+import { useLockController } from '../lock/lock-provider';
+
+/** Unlocks the app without leaving Panic help. The system prompt reports its own failure. */
+export function UnlockButton(): ReactElement {
+  const { authenticate } = useLockController();
+  return (
+    <Button
+      label="Unlock my contacts and plan"
+      icon={LockOpen}
+      variant="tonal"
+      onPress={() => void authenticate('Show your contacts and safety plan')}
+    />
+  );
+}
