@@ -41,3 +41,18 @@ export function createObservable<Value>(initialValue: Value): MutableObservable<
     },
   };
 }
+
+/** Resolves to the current value if it satisfies `predicate`, or else to the next one that does. */
+export function waitUntil<Value>(
+  { getValue, subscribe }: Observable<Value>,
+  predicate: (value: Value) => boolean,
+): Promise<Value> {
+  if (predicate(getValue())) return Promise.resolve(getValue());
+  return new Promise((resolve) => {
+    const unsubscribe = subscribe((value) => {
+      if (!predicate(value)) return;
+      unsubscribe();
+      resolve(value);
+    });
+  });
+}

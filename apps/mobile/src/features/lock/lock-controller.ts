@@ -1,7 +1,7 @@
 import { shouldRelock } from '@cbt/core';
 
 import type { AppStatus, AuthenticationResult } from '../../services/device';
-import { createObservable, type Observable } from '../../services/observable';
+import { createObservable, waitUntil, type Observable } from '../../services/observable';
 import type { Services } from '../../services/services';
 
 /** `prompted` is locked too: the automatic prompt has been shown, and is not shown again. */
@@ -71,15 +71,8 @@ export function createLockController(
     }
   }
 
-  function waitUntilUnlocked(): Promise<void> {
-    if (!isLocked()) return Promise.resolve();
-    return new Promise((resolve) => {
-      const unsubscribe = status.subscribe(() => {
-        if (isLocked()) return;
-        unsubscribe();
-        resolve();
-      });
-    });
+  async function waitUntilUnlocked(): Promise<void> {
+    await waitUntil(status, () => !isLocked());
   }
 
   return { status, isLocked, authenticate, handleAppStatus, suppressRelock, waitUntilUnlocked };

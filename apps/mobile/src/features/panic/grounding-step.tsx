@@ -12,17 +12,16 @@ import { useColors } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
+interface ItemCircleProps {
+  position: number;
+  itemCount: number;
+}
+
 const MAX_ORB_SIZE = 190;
 const ORB_HEIGHT_RATIO = 0.21;
 const CIRCLE_SIZE = 56;
 
-function ItemCircle({
-  position,
-  itemCount,
-}: {
-  position: number;
-  itemCount: number;
-}): ReactElement {
+function ItemCircle({ position, itemCount }: ItemCircleProps): ReactElement {
   const colors = useColors();
   const [isChecked, setIsChecked] = useState(false);
   return (
@@ -67,8 +66,8 @@ export function GroundingStep({ itemCount, icon, title, hint }: GroundingPrompt)
 }
 
 const styles = StyleSheet.create({
-  title: { maxWidth: 268 },
-  circles: { alignSelf: 'stretch', marginTop: spacing.sm },
+  title: { maxWidth: 268, marginTop: spacing.sm },
+  circles: { alignSelf: 'stretch', marginTop: spacing.xs },
   circle: {
     flex: 1,
     maxWidth: CIRCLE_SIZE,

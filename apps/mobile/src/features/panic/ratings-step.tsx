@@ -36,14 +36,14 @@ export function RatingsStep({
 }: RatingsStepProps): ReactElement {
   const openCrisisSheet = useOpenCrisisSheet();
   const isStillIntense = (ratings.intensityAfter ?? 0) >= HIGH_INTENSITY;
-  useAnnouncement('You stayed with it. How strong was the panic?');
+  useAnnouncement('You stayed with it. Rate the panic, or skip this.');
   useAnnouncement(isStillIntense ? OFFER_TEXT : undefined);
   return (
     // Aligned to the top, so that the offer does not move the slider that is being dragged.
     <Column gap="md" style={styles.step}>
       <Column gap="xs">
         <Text variant="title">You stayed with it</Text>
-        <Text color="textSecondary">How strong was the panic? You can skip this.</Text>
+        <Text color="textSecondary">Rate the panic, or skip this.</Text>
       </Column>
       <RatingCard
         label="When you started"

@@ -1,28 +1,17 @@
 import type { PracticeSession } from '@cbt/core';
 
+import { waitUntil } from '../../services/observable';
 import { createAutosaver } from '../../storage/autosaver';
 import { savePracticeSession } from '../../storage/sessions';
-import type { Storage } from '../../storage/storage';
 import type { StorageController } from '../../storage/storage-controller';
 import { showToast } from '../../ui/toast';
-
-/** Resolves to `undefined` if the database fails to open. */
-function waitForStorage({ state }: StorageController): Promise<Storage | undefined> {
-  if (state.getValue().status !== 'opening') return Promise.resolve(state.getValue().storage);
-  return new Promise((resolve) => {
-    const unsubscribe = state.subscribe(({ storage }) => {
-      unsubscribe();
-      resolve(storage);
-    });
-  });
-}
 
 /** Outlives the screen, which closes without waiting, so the outcome is reported in a toast. */
 export async function savePanicSession(
   controller: StorageController,
   session: PracticeSession,
 ): Promise<void> {
-  const storage = await waitForStorage(controller);
+  const { storage } = await waitUntil(controller.state, ({ status }) => status !== 'opening');
   if (!storage) {
     showToast('info', 'This session wasn’t saved, because your journal didn’t open.');
     return;

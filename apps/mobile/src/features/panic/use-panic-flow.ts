@@ -4,7 +4,7 @@ import {
   PANIC_HELP_ID,
   type PracticeSession,
 } from '@cbt/core';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { groundingPrompts } from './grounding-prompts';
 import { savePanicSession } from './save-panic-session';
@@ -38,13 +38,16 @@ function getStage(stepIndex: number): PanicStage {
 }
 
 export function usePanicFlow(): PanicFlow {
-  const { clock } = useServices();
+  const { clock, shortcuts } = useServices();
   const storageController = useStorageController();
   const [session] = useState(() => createPracticeSession(PANIC_HELP_ID, clock.now()));
   const [stepIndex, setStepIndex] = useState(0);
   const [ratings, setRatings] = useState<IntensityRatings>({});
   const hasCompletedRound = useRef(false);
   const hasLeft = useRef(false);
+
+  // The screen may have been left open at a later step, and the shortcut must lead to the pacer.
+  useEffect(() => shortcuts.addTapListener(() => setStepIndex(0)), [shortcuts]);
 
   function showNextStep(): void {
     if (stepIndex + 1 === RATINGS_STEP_INDEX) hasCompletedRound.current = true;

@@ -1,3 +1,4 @@
+import { PANIC_PATTERN } from '@cbt/core';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
@@ -12,8 +13,6 @@ import { Text } from '../../ui/text';
 import { ThemeContext, themes } from '../../ui/theme';
 import { SCREEN_MARGIN, spacing } from '../../ui/tokens';
 import { useScreenInsets } from '../../ui/use-screen-insets';
-
-const BREATHING_PATTERN = { in: 4, hold: 2, out: 6 };
 
 /**
  * Shown when the root layout or Panic help itself fails to render. No navigator or provider is
@@ -35,7 +34,7 @@ export function RootErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
               What you saved is safe, and you can still breathe with me.
             </Text>
           </Column>
-          <BreathingPacer pattern={BREATHING_PATTERN} elapsedMs={elapsedMs} />
+          <BreathingPacer pattern={PANIC_PATTERN} elapsedMs={elapsedMs} />
           <Column gap="md">
             <Text variant="caption" color="textSecondary" align="center">
               If you’re in danger, call your local emergency number.

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 
 import { openHome } from './open-home';
@@ -6,40 +6,47 @@ import { openPanicHelp } from '../../components/panic-help-button';
 import type { ShortcutId } from '../../services/device';
 import { useServices } from '../../services/services';
 import { useOptionalSettings } from '../../storage/settings';
+import { navigateBack } from '../../ui/navigate-back';
 
-/** The returned function opens the editor once storage is ready, unless onboarding is due. */
-function useRequestNewEntry(): () => void {
+/**
+ * The returned function closes Panic help, then calls `openScreen` once the private stack is
+ * mounted and focused. An earlier call would push a second stack. Onboarding drops the request.
+ */
+function useRequestPrivateScreen(): (openScreen: () => void) => void {
   const onboarded = useOptionalSettings()?.onboarded;
-  const isPending = useRef(false);
+  const isPanicHelpOpen = usePathname() === '/panic';
+  const pendingRequest = useRef<() => void>(undefined);
 
-  const openIfReady = useCallback(() => {
-    if (!isPending.current || onboarded === undefined) return;
-    isPending.current = false;
-    if (onboarded) router.navigate('/entry/new');
-  }, [onboarded]);
-  useEffect(openIfReady, [openIfReady]);
+  const runPendingRequest = useCallback(() => {
+    if (onboarded === undefined || isPanicHelpOpen) return;
+    if (onboarded) pendingRequest.current?.();
+    pendingRequest.current = undefined;
+  }, [onboarded, isPanicHelpOpen]);
+  useEffect(runPendingRequest, [runPendingRequest]);
 
-  return () => {
-    isPending.current = true;
-    openIfReady();
+  return (openScreen) => {
+    pendingRequest.current = openScreen;
+    if (isPanicHelpOpen) navigateBack();
+    else runPendingRequest();
   };
 }
 
 /** Handles taps on the home-screen shortcuts and on the daily reminder. */
 export function useExternalNavigation(): void {
   const { shortcuts, reminders } = useServices();
-  const requestNewEntry = useRequestNewEntry();
+  const requestPrivateScreen = useRequestPrivateScreen();
 
-  const handleShortcut = useEffectEvent((shortcutId: ShortcutId) => {
+  const handleShortcutTap = useEffectEvent((shortcutId: ShortcutId) => {
     if (shortcutId === 'panic-help') openPanicHelp();
-    else requestNewEntry();
+    else requestPrivateScreen(() => router.navigate('/entry/new'));
   });
+  const handleReminderTap = useEffectEvent(() => requestPrivateScreen(openHome));
 
   useEffect(() => {
     // Some Android launchers have no shortcuts.
     shortcuts.installShortcuts().catch(() => undefined);
-    return shortcuts.addTapListener((shortcutId) => handleShortcut(shortcutId));
+    return shortcuts.addTapListener((shortcutId) => handleShortcutTap(shortcutId));
   }, [shortcuts]);
 
-  useEffect(() => reminders.addTapListener(openHome), [reminders]);
+  useEffect(() => reminders.addTapListener(() => handleReminderTap()), [reminders]);
 }

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { FakeServices } from '../../../dev/fakes/create-fake-services';
 import type { ShortcutId } from '../../../src/services/device';
 import { replayAppStatuses } from '../../support/app-status';
-import { applyChange } from '../../support/interactions';
+import { applyChange, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
 function setLaunchShortcut({ shortcuts }: FakeServices, shortcutId: ShortcutId) {
@@ -12,6 +12,12 @@ function setLaunchShortcut({ shortcuts }: FakeServices, shortcutId: ShortcutId) 
     listener(shortcutId);
     return () => undefined;
   });
+}
+
+async function renderStack(paths: string[]) {
+  const app = await renderApp();
+  for (const path of paths) await applyChange(() => router.navigate(path));
+  return app;
 }
 
 describe.each([
@@ -49,21 +55,51 @@ describe.each([
   });
 });
 
+describe('with Panic help open', () => {
+  it('the panic-help shortcut returns to the pacer', async () => {
+    const { fakes } = await renderApp({ url: '/panic' });
+    await pressButton('Next: grounding');
+
+    await applyChange(() => fakes.shortcuts.emitTap('panic-help'));
+
+    expect(screen.getByText('Breathe in')).toBeOnTheScreen();
+  });
+
+  it('the new-entry shortcut opens the editor', async () => {
+    const app = await renderStack(['/panic']);
+
+    await applyChange(() => app.fakes.shortcuts.emitTap('new-entry'));
+
+    expect(app.getPathname()).toBe('/entry/new');
+  });
+
+  it('the new-entry shortcut leaves no pacer running beneath the editor', async () => {
+    const { fakes } = await renderStack(['/panic']);
+
+    await applyChange(() => fakes.shortcuts.emitTap('new-entry'));
+
+    expect(screen.queryByText('Breathe in', { hidden: true })).toBeNull();
+  });
+});
+
 describe('a tap on the reminder', () => {
-  it.each([[['/settings']], [['/settings', '/terms']], [['/settings', '/terms', '/panic']]])(
-    'returns to Home from %j',
-    async (paths) => {
-      const app = await renderApp();
-      for (const path of paths) await applyChange(() => router.navigate(path));
+  const stacks = [
+    { paths: ['/settings'] },
+    { paths: ['/settings', '/terms'] },
+    { paths: ['/settings', '/panic'] },
+    { paths: ['/settings', '/terms', '/panic'] },
+  ];
 
-      await applyChange(app.fakes.reminders.emitTap);
+  it.each(stacks)('returns to Home from $paths', async ({ paths }) => {
+    const app = await renderStack(paths);
 
-      expect(app.getPathname()).toBe('/');
-    },
-  );
+    await applyChange(app.fakes.reminders.emitTap);
 
-  it('closes the screens above the tabs', async () => {
-    const { fakes } = await renderApp({ url: '/terms' });
+    expect(app.getPathname()).toBe('/');
+  });
+
+  it.each(stacks)('leaves none of $paths to go back to', async ({ paths }) => {
+    const { fakes } = await renderStack(paths);
 
     await applyChange(fakes.reminders.emitTap);
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl } from '../support/interactions';
-import { renderApp } from '../support/render-app';
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/render-app';
 
 describe('navigation shell', () => {
   it.each(['Home', 'Exercises', 'AI', 'Journal', 'Settings'])(
