@@ -2,7 +2,7 @@ import { getWeekStart, type LocalDate } from '../common';
 import type { Settings } from '../settings';
 
 export const FREE_MESSAGES_PER_DAY = 3;
-export const FREE_ANALYSES_PER_WEEK = 1;
+const FREE_ANALYSES_PER_WEEK = 1;
 
 export type QuotaKind = 'message' | 'analysis';
 

@@ -1,7 +1,9 @@
+import { MAX_CONTEXT_MESSAGES } from '@cbt/core';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Hash from 'lucide-react-native/icons/hash';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Send from 'lucide-react-native/icons/send';
 import Share from 'lucide-react-native/icons/share';
 import Shuffle from 'lucide-react-native/icons/shuffle';
@@ -20,7 +22,12 @@ const sections: LegalSection[] = [
       {
         icon: Smartphone,
         title: 'Everything you write',
-        text: 'Your journal, conversations, practice, check-ins and safety plan are stored only here, encrypted.',
+        text: 'Your journal, conversations, practice, check-ins, contacts and safety plan are stored here, encrypted.',
+      },
+      {
+        icon: KeyRound,
+        title: 'The key to it',
+        text: 'An iPhone’s own backup copies the encrypted file but not its key. To change phones, make a backup in Settings.',
       },
       {
         icon: EyeOff,
@@ -35,12 +42,17 @@ const sections: LegalSection[] = [
       {
         icon: Send,
         title: 'What you give the AI guide',
-        text: 'Once you agree: the last 20 messages of a conversation, or the entry you ask it to analyse, with today’s date. Our own server replies and keeps none of those words.',
+        text: `Once you agree: the last ${MAX_CONTEXT_MESSAGES} messages of a conversation, or the entry you ask it to analyse, with today’s date. Our own server replies and saves none of those words.`,
       },
       {
         icon: Shuffle,
         title: 'A random ID',
-        text: 'It checks your plan when you open the app and counts your AI use. Your internet address is used only to limit misuse, and isn’t saved.',
+        text: 'Sent with every request, including a check of your plan each time you open the app. Your internet address is used only to limit misuse, and isn’t saved.',
+      },
+      {
+        icon: CreditCard,
+        title: 'Proof of purchase',
+        text: 'The store’s receipt, if you buy or restore Premium. We check it with Apple or Google, who never get your ID.',
       },
     ],
   },
@@ -50,7 +62,7 @@ const sections: LegalSection[] = [
       {
         icon: Hash,
         title: 'A count of requests',
-        text: 'How many messages and analyses your ID has used, for about 9 days.',
+        text: 'How many messages and analyses your ID or subscription has used, for about 9 days.',
       },
       {
         icon: CreditCard,
@@ -60,7 +72,7 @@ const sections: LegalSection[] = [
       {
         icon: Flag,
         title: 'Replies you report',
-        text: 'Your reason, and the AI’s reply if you attach it, for 90 days and without your ID.',
+        text: 'Your reason, and the AI’s reply if you attach it, for 90 days and without your ID. A reply can repeat things you said.',
       },
     ],
   },
@@ -80,7 +92,7 @@ const sections: LegalSection[] = [
       {
         icon: Trash,
         title: 'Delete everything',
-        text: 'Delete all data clears this phone and replaces your ID. Files you’ve already shared stay where you put them.',
+        text: 'Delete all data clears this phone and replaces your ID. What our server keeps expires as above, and files you’ve shared stay where you put them.',
       },
     ],
   },
@@ -92,7 +104,7 @@ export function PrivacyScreen(): ReactElement {
       headerTitle="Privacy"
       scene="privacy"
       title="Your words are yours"
-      message="We don’t know who you are, and we never sell your data or train an AI on it."
+      message="We never ask who you are, and we never sell your data or train an AI on it."
       sections={sections}
     />
   );

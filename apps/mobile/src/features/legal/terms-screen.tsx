@@ -1,3 +1,4 @@
+import { freeQuotaLimits } from '@cbt/core';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Gauge from 'lucide-react-native/icons/gauge';
@@ -29,7 +30,7 @@ const sections: LegalSection[] = [
       {
         icon: Gift,
         title: 'What’s free',
-        text: 'Panic help, your journal, exports, backups, 2 exercises in each area, 3 AI messages a day and 1 analysis a week.',
+        text: `Panic help, your journal, exports, backups, 2 exercises in each area, ${freeQuotaLimits.message} AI messages a day and ${freeQuotaLimits.analysis} analysis a week.`,
       },
     ],
   },

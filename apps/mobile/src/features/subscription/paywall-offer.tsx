@@ -14,12 +14,12 @@ import { Illustration } from '../../ui/illustrations/illustration';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 
-// Below this window height, the plans come before the benefits so that they are in view.
+// Below this window height at 100% text, the plans precede the benefits so that they are in view.
 const COMPACT_HEIGHT = 740;
 
 export function PaywallOffer({ reasonText }: { reasonText: string | undefined }): ReactElement {
-  const { height } = useWindowDimensions();
-  const isCompact = height < COMPACT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
   const heroHeight = height * (isCompact ? 0.22 : 0.28);
   const plansQuery = usePlans();
   const { runningOperation, incompleteOutcome, buyPlan, restorePurchases, checkPurchase } =
