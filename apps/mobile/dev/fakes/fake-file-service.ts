@@ -13,7 +13,6 @@ export function createPickedFile(name: string, content: string | Uint8Array): Pi
     name,
     sizeBytes: bytes.length,
     readBytes: () => Promise.resolve(bytes),
-    readText: () => Promise.resolve(new TextDecoder().decode(bytes)),
   };
 }
 

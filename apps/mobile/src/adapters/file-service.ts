@@ -48,7 +48,6 @@ async function pickFile(): Promise<PickedFile | undefined> {
     name: asset.name,
     sizeBytes: asset.size ?? file.size,
     readBytes: () => file.bytes(),
-    readText: () => file.text(),
   };
 }
 

@@ -2,7 +2,6 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readBytes: () => Promise<Uint8Array>;
-  readText: () => Promise<string>;
 }
 
 export interface SharedFile {

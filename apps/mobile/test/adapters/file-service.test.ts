@@ -67,7 +67,7 @@ describe('pickFile', () => {
     const pickedFile = await files.pickFile();
 
     expect(pickedFile).toMatchObject({ name: 'My diary.csv', sizeBytes: 3 });
-    expect(await pickedFile.readText()).toBe('abc');
+    expect(new TextDecoder().decode(await pickedFile.readBytes())).toBe('abc');
   });
 
   it('returns undefined when the user cancels', async () => {
