@@ -29,6 +29,8 @@
       * {
         scrollbar-width: none;
       }
+      input:not([role='switch']),
+      textarea,
       [tabindex='-1']:focus {
         outline: none;
       }

@@ -24,7 +24,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
-  isBusy = false,
+  isBusy,
   disabled,
   style,
   ...props
@@ -35,6 +35,8 @@ export function Button({
   return (
     <Touchable
       aria-busy={isBusy}
+      // Without a label of its own, Android names the button "busy" and never resets that name.
+      aria-label={isBusy === undefined ? undefined : label}
       disabled={isBusy || disabled}
       style={[
         styles.button,

@@ -6,8 +6,10 @@ import { FadeIn } from './fade-in';
 import { layoutStyles } from './layout';
 import { Text } from './text';
 import { useColors } from './theme';
+import { spacing } from './tokens';
 import { useBackButton } from './use-back-button';
 import { useInitialFocus } from './use-initial-focus';
+import { useScreenInsets } from './use-screen-insets';
 
 interface ModalLayerProps {
   /** The accessible name. */
@@ -25,12 +27,15 @@ interface ModalTitleProps {
 /** What sheets and dialogs share: the scrim and the ways to dismiss them. */
 export function ModalLayer({ label, position, onClose, children }: ModalLayerProps): ReactElement {
   const colors = useColors();
+  const insets = useScreenInsets();
   useBackButton(onClose);
   return (
     <View
       role="dialog"
       aria-modal
       aria-label={label}
+      // A view that is flattened away never receives VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={layoutStyles.fill}
     >
@@ -45,6 +50,8 @@ export function ModalLayer({ label, position, onClose, children }: ModalLayerPro
       </FadeIn>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home indicator, so the content needs no inset above it.
+        keyboardVerticalOffset={spacing.sm - insets.bottom}
         style={[styles.content, { justifyContent: position }]}
       >
         {children}

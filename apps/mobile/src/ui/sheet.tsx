@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -13,8 +13,9 @@ import { IconButton } from './icon-button';
 import { Column, layoutStyles, Row } from './layout';
 import { ModalLayer, ModalTitle, useKeyboardDismissal } from './modal-layer';
 import { Portal } from './overlay-host';
+import { SheetScroller } from './sheet-scroller';
 import { useColors } from './theme';
-import { CARD_GAP, radii, SCREEN_MARGIN, spacing } from './tokens';
+import { radii, SCREEN_MARGIN, spacing } from './tokens';
 import { useScreenInsets } from './use-screen-insets';
 import { useReduceMotion } from '../services/use-device-state';
 
@@ -72,18 +73,14 @@ function SheetPanel({ title, badge, onClose, footer, children }: SheetPanelProps
             <View style={[styles.handle, { backgroundColor: colors.border }]} />
           </View>
         </GestureDetector>
-        <ScrollView
-          alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
+        <SheetScroller>
           <Row gap="md">
             <Column fill>{badge ?? <ModalTitle variant="heading">{title}</ModalTitle>}</Column>
             <IconButton icon={X} label="Close" onPress={onClose} />
           </Row>
           {badge ? <ModalTitle variant="title">{title}</ModalTitle> : null}
           {children}
-        </ScrollView>
+        </SheetScroller>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
     </Animated.View>
@@ -115,6 +112,5 @@ const styles = StyleSheet.create({
   },
   handleArea: { alignItems: 'center', paddingTop: 10, paddingBottom: spacing.md },
   handle: { width: 40, height: 5, borderRadius: radii.pill },
-  content: { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
   footer: { gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },
 });

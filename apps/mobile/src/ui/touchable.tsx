@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -37,6 +38,8 @@ export function Touchable({
   return (
     <Pressable
       role={role}
+      // React Native maps this role to no iOS trait, so VoiceOver would read a tab as plain text.
+      aria-valuetext={Platform.OS === 'ios' && role === 'tab' ? 'tab' : undefined}
       disabled={disabled}
       onPress={handlePress}
       style={({ pressed }) => [
