@@ -5,7 +5,8 @@ import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
-const CONNECTION_TIMEOUT_MS = 5_000;
+// pg also applies it to the wait for a free connection, which is long during a burst of requests.
+const CONNECTION_TIMEOUT_MS = 20_000;
 const QUERY_TIMEOUT_MS = 20_000;
 
 // SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), or a socket's error code.

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { ModelError } from '../../src/ai/model-client';
 import { decrementUsageCounter, incrementUsageCounter } from '../../src/quota/counters';
+import { createQuotaService } from '../../src/quota/quota-service';
+import { createSubscriptionService } from '../../src/subscriptions/subscription-service';
 import { createTestServer, TEST_ANON_ID } from '../support/create-test-server';
 import { startDatabaseProxy } from '../support/database-proxy';
 import { TEST_DATE } from '../support/test-clock';
@@ -38,6 +40,29 @@ describe('a request that fails during a database outage', () => {
     const closing = server.close();
     proxy.endOutage();
     await closing;
+
+    expect(await getUsageCount()).toBe(0);
+  });
+});
+
+describe('reserveQuota', () => {
+  it('returns a unit whose statement committed but reported a failure', async () => {
+    const { server, database, clock, getUsageCount } = await createTestServer();
+    const options = { database, clock, logger: server.log, freeRequestsPerHour: 1 };
+    const quotaService = createQuotaService({
+      ...options,
+      subscriptionService: createSubscriptionService({ ...options, purchaseVerifiers: {} }),
+      database: database.withPlugin({
+        transformQuery: ({ node }) => node,
+        transformResult: vi
+          .fn(async ({ result }) => result)
+          .mockRejectedValueOnce(new Error('Connection terminated')),
+      }),
+    });
+
+    await Promise.allSettled([
+      quotaService.reserveQuota({ anonId: TEST_ANON_ID, kind: 'message', localDate: TEST_DATE }),
+    ]);
 
     expect(await getUsageCount()).toBe(0);
   });

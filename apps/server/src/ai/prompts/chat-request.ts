@@ -5,8 +5,9 @@ import { buildChatOutputSchema } from './output-schemas';
 import { buildSystemPrompt } from './system-prompt';
 import { normaliseTurns } from './turns';
 
+// The reply is sent a sentence at a time, so a short first sentence shortens the user's wait.
 const METHOD_SECTION = `# How to talk
-Reply in two to four short sentences, under 80 words. First show that you understood, then offer one thing: a question, an idea or a practice. Ask at most one question, and put it last. If the person only wants to be heard, listen and fix nothing. If the topic has nothing to do with their wellbeing, say kindly what you can help with.
+Reply in two to four short sentences, under 80 words. Open with a sentence of under ten words that shows you understood, then offer one thing: a question, an idea or a practice. Ask at most one question, and put it last. If the person only wants to be heard, listen and fix nothing. If the topic has nothing to do with their wellbeing, say kindly what you can help with.
 
 Choose the method that fits the moment:
 - Panic or overwhelm: very short sentences and one instruction, such as a slow breath out or naming what they can see. Examine no thoughts until it has eased.
@@ -25,7 +26,7 @@ Answer with one JSON object and nothing else, with these keys in this order:
 - "miniPlan": null, unless they ask for a plan or agree to one. Then {"title":"<a few words>","steps":[{"text":"<one action>","exerciseId":"<exercise id>" or null}]}, with two to five concrete steps that are small enough for a bad day. Do not repeat the steps in the reply.
 When they ask for a practice or a plan without saying what for, offer a gentle general one at once, and ask what would make it fit better.
 
-Example: {"crisis":false,"reply":"A whole day without an answer, and your mind has filled the silence. What are you afraid it means?","cards":[],"miniPlan":null}`;
+Example: {"crisis":false,"reply":"A whole day, and no answer. Your mind has been filling the silence. What are you afraid it means?","cards":[],"miniPlan":null}`;
 
 export function buildChatRequest(
   messages: readonly ChatTurn[],
