@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from '../package.json';
+import { addLaunchShortcutHandlers } from './add-launch-shortcut-handlers';
 import { darkPalette, lightPalette, panicGradient } from '../src/ui/palettes';
 
 /** What differs between the release app and the development build. */
@@ -29,6 +30,11 @@ const BLOCKED_PERMISSIONS = [
 const FACE_ID_PURPOSE = 'Face ID unlocks your journal, so that only you can read it.';
 
 function listPlugins({ assetDirectory, allowsLocalHttp }: AppVariant): ExpoConfig['plugins'] {
+  const buildProperties = {
+    android: { usesCleartextTraffic: allowsLocalHttp },
+    // An app built with Xcode 27 crashes at launch without the scene life cycle.
+    ios: { enableSceneSupport: true },
+  };
   const splashScreen = {
     imageWidth: 176,
     image: `${assetDirectory}/splash-light.png`,
@@ -46,7 +52,7 @@ function listPlugins({ assetDirectory, allowsLocalHttp }: AppVariant): ExpoConfi
     },
   };
   return [
-    ['expo-build-properties', { android: { usesCleartextTraffic: allowsLocalHttp } }],
+    ['expo-build-properties', buildProperties],
     'expo-iap',
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PURPOSE }],
     [
@@ -72,7 +78,7 @@ function removePushEntitlement(config: ExpoConfig): ExpoConfig {
 
 export function createAppConfig(variant: AppVariant): ExpoConfig {
   const { name, slug, scheme, applicationId, assetDirectory, allowsLocalHttp } = variant;
-  return removePushEntitlement({
+  const config: ExpoConfig = {
     name,
     slug,
     scheme,
@@ -104,5 +110,6 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
       },
     },
     plugins: listPlugins(variant),
-  });
+  };
+  return addLaunchShortcutHandlers(removePushEntitlement(config));
 }
