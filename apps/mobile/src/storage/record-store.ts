@@ -11,6 +11,7 @@ export const UNREADABLE_RECORDS_TABLE = 'unreadable_records';
 
 export function setLoadedRecord(store: Store, table: Table, record: BaseRecord): void {
   store.setCell(table.name, record.id, RECORD_CELL, record);
+  store.delRow(UNREADABLE_RECORDS_TABLE, getReportId(table, record.id));
 }
 
 export function getLoadedRecord<Item extends BaseRecord>(
@@ -22,8 +23,23 @@ export function getLoadedRecord<Item extends BaseRecord>(
   return store.getCell(table.name, id, RECORD_CELL) as Item | undefined;
 }
 
+function getReportId(table: Table, id: string): string {
+  return `${table.name}/${id}`;
+}
+
 export function reportUnreadableRecord(store: Store, table: Table, id: string): void {
-  store.setCell(UNREADABLE_RECORDS_TABLE, `${table.name}/${id}`, 'table', table.name);
+  store.setCell(UNREADABLE_RECORDS_TABLE, getReportId(table, id), 'table', table.name);
+}
+
+/** Whether the store holds the record, or a report that it is unreadable. */
+export function isRecordTracked(store: Store, table: Table, id: string): boolean {
+  return (
+    store.hasRow(table.name, id) || store.hasRow(UNREADABLE_RECORDS_TABLE, getReportId(table, id))
+  );
+}
+
+export function removeLoadedRecord(store: Store, table: Table, id: string): void {
+  store.delRow(table.name, id).delRow(UNREADABLE_RECORDS_TABLE, getReportId(table, id));
 }
 
 /** Tells the queries over `table` to run again. */

@@ -11,7 +11,13 @@ import {
   type RecordRow,
   type Selection,
 } from './record-sql';
-import { incrementRevision, setLoadedRecord } from './record-store';
+import {
+  incrementRevision,
+  isRecordTracked,
+  removeLoadedRecord,
+  setLoadedRecord,
+} from './record-store';
+import { advanceUpdatedAt } from './stored-versions';
 import type { Table } from './tables';
 import type { SqlConnection } from '../services/database-file';
 
@@ -19,8 +25,9 @@ export interface Transaction {
   query: SqlConnection['query'];
   /** Rejects if the record is unreadable, so that the caller cannot mistake it for absent. */
   getRecord: <Item extends BaseRecord>(table: Table<Item>, id: string) => Promise<Item | undefined>;
+  /** Never moves the stored `updatedAt` backwards. */
   putRecord: <Item extends BaseRecord>(table: Table<Item>, record: NoInfer<Item>) => Promise<void>;
-  /** For bulk writes: updates the records that are already in memory, and loads no others. */
+  /** For merges: keeps each `updatedAt`, and updates only the records that the store tracks. */
   putRecords: <Item extends BaseRecord>(
     table: Table<Item>,
     records: readonly NoInfer<Item>[],
@@ -30,6 +37,7 @@ export interface Transaction {
 
 interface StoreUpdate {
   table: Table;
+  isDeletion?: boolean;
   applyUpdate: () => void;
 }
 
@@ -63,25 +71,37 @@ function createTransaction(
       if (!record) throw new Error(`Record in table ${table.name} is unreadable`);
       return record;
     },
-    async putRecord(table, record) {
+    async putRecord(table, editedRecord) {
+      const record = await advanceUpdatedAt(connection, table, editedRecord);
       await upsertRecords(connection, table, [record]);
       updates.push({ table, applyUpdate: () => setLoadedRecord(store, table, record) });
     },
     async putRecords(table, records) {
       await upsertRecords(connection, table, records);
-      const loadedRecords = records.filter((record) => store.hasRow(table.name, record.id));
+      const trackedRecords = records.filter(({ id }) => isRecordTracked(store, table, id));
       updates.push({
         table,
-        applyUpdate: () => loadedRecords.forEach((record) => setLoadedRecord(store, table, record)),
+        applyUpdate: () =>
+          trackedRecords.forEach((record) => setLoadedRecord(store, table, record)),
       });
     },
     async deleteRecords(table, selection) {
       const ids = await queryIds(connection, table, selection);
       if (ids.length === 0) return;
       await deleteRows(connection, table, ids);
-      updates.push({ table, applyUpdate: () => ids.forEach((id) => store.delRow(table.name, id)) });
+      updates.push({
+        table,
+        isDeletion: true,
+        applyUpdate: () => ids.forEach((id) => removeLoadedRecord(store, table, id)),
+      });
     },
   };
+}
+
+/** `secure_delete` erases deleted text from the database file, but not from earlier WAL frames. */
+async function truncateWal(connection: SqlConnection): Promise<void> {
+  // The deletion is already committed, so a failure here must not be reported as its failure.
+  await connection.execute('PRAGMA wal_checkpoint(TRUNCATE)').catch(() => undefined);
 }
 
 /** Commits to SQLite and only then updates the store, so screens never show unsaved state. */
@@ -94,6 +114,7 @@ export async function runWriteTransaction<Result>(
   const result = await runSqlTransaction(connection, () =>
     runWrites(createTransaction(connection, store, updates)),
   );
+  if (updates.some(({ isDeletion }) => isDeletion)) await truncateWal(connection);
   store.transaction(() => {
     for (const { table, applyUpdate } of updates) {
       applyUpdate();

@@ -13,8 +13,10 @@ export interface TestDatabaseFile extends DatabaseFile {
 
 const temporaryDirectories: string[] = [];
 
-export function openTestConnection(path: string): SqlConnection {
-  const database = new Database(path);
+export function openTestConnection(path: string, encryptionKey?: string): SqlConnection {
+  // libsql's type declarations omit its encryptionKey option.
+  const options: Database.Options & { encryptionKey?: string } = { encryptionKey };
+  const database = new Database(path, options);
   return {
     execute: async (sql) => void database.exec(sql),
     run: async (sql, parameters) => void database.prepare(sql).run(parameters),

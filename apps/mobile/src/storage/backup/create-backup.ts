@@ -8,7 +8,7 @@ import {
 
 import type { Cipher } from '../../services/files';
 import { processInBatches, scaleProgress, type ProgressListener } from '../batches';
-import { parseRecord, queryIds, queryRows, selectByIds, type RecordRow } from '../record-sql';
+import { parseRecord } from '../record-sql';
 import { getSettings } from '../settings';
 import type { Storage } from '../storage';
 import {
@@ -20,6 +20,7 @@ import {
   type BackupManifest,
 } from './backup-contents';
 import { openBackup, type ChunkVisitor } from './open-backup';
+import { queryBackupIds, readBackupRows } from './read-backup-rows';
 
 interface BackupOptions {
   cipher: Cipher;
@@ -49,7 +50,7 @@ async function visitStoredChunks(
   const tableIds = await Promise.all(
     backupTables.map(async (table) => ({
       table,
-      ids: await queryIds(storage, table, { orderBy: 'rowid' }),
+      ids: await queryBackupIds(storage, table),
     })),
   );
   const totalCount = tableIds.reduce((sum, { ids }) => sum + ids.length, 0);
@@ -60,7 +61,7 @@ async function visitStoredChunks(
       ids,
       () => onProgress(visitedCount / totalCount),
       async (batchIds) => {
-        const rows = await queryRows<RecordRow>(storage, table, 'id, json', selectByIds(batchIds));
+        const rows = await readBackupRows(storage, table, batchIds);
         const records = rows.flatMap((row) => parseRecord(table, row.json) ?? []);
         await visitChunk(table, records.map(failPendingRequest));
         visitedCount += batchIds.length;
