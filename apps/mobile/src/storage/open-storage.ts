@@ -17,7 +17,7 @@ const CONNECTION_PRAGMAS = `
   PRAGMA secure_delete = ON;
 `;
 
-async function openConnection(
+async function openInLockingMode(
   databaseFile: Pick<DatabaseFile, 'open'>,
   lockingMode: 'NORMAL' | 'EXCLUSIVE',
 ): Promise<SqlConnection> {
@@ -29,6 +29,14 @@ async function openConnection(
     await connection.close();
     throw error;
   }
+}
+
+function openConnection(databaseFile: Pick<DatabaseFile, 'open'>): Promise<SqlConnection> {
+  // A full disk has no room for the WAL index file, which even a read needs. With exclusive
+  // locking, SQLite keeps that index in memory.
+  return openInLockingMode(databaseFile, 'NORMAL').catch(() =>
+    openInLockingMode(databaseFile, 'EXCLUSIVE'),
+  );
 }
 
 /** Takes the write lock only if there is a migration to apply. */
@@ -48,14 +56,10 @@ export async function openStorage(
   databaseFile: Pick<DatabaseFile, 'open'>,
   now: Date,
 ): Promise<Storage> {
-  // A full disk has no room for the WAL index file, which even a read needs. With exclusive
-  // locking, SQLite keeps that index in memory.
-  const connection = await openConnection(databaseFile, 'NORMAL').catch(() =>
-    openConnection(databaseFile, 'EXCLUSIVE'),
-  );
+  const connection = await openConnection(databaseFile);
+  const storage = createStorage(connection, () => openConnection(databaseFile));
   try {
     await prepareSchema(connection, now);
-    const storage = createStorage(connection);
     const settings = await storage.loadRecords(tables.settings, selectById(SETTINGS_ID));
     if (settings.ids.length === 0) throw new Error('The settings record is missing or unreadable');
     await storage.loadRecords(tables.entitlements);
@@ -63,7 +67,7 @@ export async function openStorage(
     await runStartupRepairs(storage, connection, now).catch(() => undefined);
     return storage;
   } catch (error) {
-    await connection.close();
+    await storage.close();
     throw error;
   }
 }

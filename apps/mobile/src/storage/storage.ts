@@ -38,22 +38,47 @@ export interface Storage {
   close: () => Promise<void>;
 }
 
+type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
+
 export class StorageClosedError extends Error {
   constructor() {
     super('Storage is closed');
   }
 }
 
-export function createStorage(connection: SqlConnection): Storage {
+export function createStorage(
+  initialConnection: SqlConnection,
+  reopenConnection: () => Promise<SqlConnection>,
+): Storage {
   const store = createStore();
   const queue = new PQueue({ concurrency: 1 });
+  let currentConnection: SqlConnection | undefined = initialConnection;
   let isClosed = false;
 
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return isClosed ? Promise.reject(new StorageClosedError()) : queue.add(operation);
+  async function closeConnection(): Promise<void> {
+    const connection = currentConnection;
+    currentConnection = undefined;
+    await connection?.close();
+  }
+
+  async function runOperation<Result>(operation: Operation<Result>): Promise<Result> {
+    currentConnection ??= await reopenConnection();
+    try {
+      return await operation(currentConnection);
+    } catch (error) {
+      // After reading one damaged page, a SQLCipher connection fails every statement, saves too.
+      await closeConnection().catch(() => undefined);
+      throw error;
+    }
+  }
+
+  function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
+    if (isClosed) return Promise.reject(new StorageClosedError());
+    return queue.add(() => runOperation(operation));
   }
 
   async function readRecords<Item extends BaseRecord>(
+    connection: SqlConnection,
     table: Table<Item>,
     selection: Selection,
   ): Promise<Item[]> {
@@ -66,12 +91,16 @@ export function createStorage(connection: SqlConnection): Storage {
     return records;
   }
 
-  async function loadRecords(table: Table, selection: Selection): Promise<LoadedRecords> {
+  async function loadRecords(
+    connection: SqlConnection,
+    table: Table,
+    selection: Selection,
+  ): Promise<LoadedRecords> {
     const ids = await queryIds(connection, table, selection);
     // Every write updates the store, so a record that is already there is current.
     const missingIds = ids.filter((id) => !store.hasRow(table.name, id));
     if (missingIds.length > 0) {
-      const records = await readRecords(table, selectByIds(missingIds));
+      const records = await readRecords(connection, table, selectByIds(missingIds));
       store.transaction(() => records.forEach((record) => setLoadedRecord(store, table, record)));
     }
     return { ids: ids.filter((id) => store.hasRow(table.name, id)), rowCount: ids.length };
@@ -79,13 +108,16 @@ export function createStorage(connection: SqlConnection): Storage {
 
   return {
     store,
-    query: (sql, parameters) => enqueueOperation(() => connection.query(sql, parameters)),
-    readRecords: (table, selection = {}) => enqueueOperation(() => readRecords(table, selection)),
-    loadRecords: (table, selection = {}) => enqueueOperation(() => loadRecords(table, selection)),
-    write: (runWrites) => enqueueOperation(() => runWriteTransaction(connection, store, runWrites)),
+    query: (sql, parameters) => enqueueOperation((connection) => connection.query(sql, parameters)),
+    readRecords: (table, selection = {}) =>
+      enqueueOperation((connection) => readRecords(connection, table, selection)),
+    loadRecords: (table, selection = {}) =>
+      enqueueOperation((connection) => loadRecords(connection, table, selection)),
+    write: (runWrites) =>
+      enqueueOperation((connection) => runWriteTransaction(connection, store, runWrites)),
     close: () => {
       isClosed = true;
-      return queue.add(connection.close);
+      return queue.add(closeConnection);
     },
   };
 }

@@ -126,9 +126,10 @@ describe('chat queries', () => {
       (storage) => storage.loadRecords(tables.miniPlans, currentPlanSelection),
     ],
   ])('filters and sorts with the index %s (query %#)', async (indexName, runQuery) => {
-    const connection = await (await openTestStorage()).databaseFile.open();
+    const { databaseFile } = await openTestStorage();
+    const connection = await databaseFile.open();
     const query = jest.fn(connection.query);
-    await runQuery(createStorage({ ...connection, query }));
+    await runQuery(createStorage({ ...connection, query }, databaseFile.open));
 
     const [sql, parameters] = query.mock.calls[0];
     const queryPlan = await connection.query(`EXPLAIN QUERY PLAN ${sql}`, parameters);

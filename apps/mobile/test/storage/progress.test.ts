@@ -57,7 +57,7 @@ describe.each([
     const connection = await databaseFile.open();
     const query = jest.fn(connection.query);
 
-    await loadData(createStorage({ ...connection, query }), TEST_TODAY);
+    await loadData(createStorage({ ...connection, query }, databaseFile.open), TEST_TODAY);
 
     const plans = await Promise.all(
       query.mock.calls.map(([sql, parameters]) =>

@@ -51,7 +51,7 @@ export async function renderApp({
     /** Reads what is committed on disk, through a connection of its own. */
     async readRecords<Item extends BaseRecord>(table: Table<Item>) {
       const connection = await databaseFile.open();
-      const records = await createStorage(connection).readRecords(table);
+      const records = await createStorage(connection, databaseFile.open).readRecords(table);
       await connection.close();
       return records;
     },

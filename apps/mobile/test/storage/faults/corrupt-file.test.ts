@@ -1,9 +1,11 @@
-import { buildEntry, TEST_NOW } from '@cbt/core/test/builders';
+import { buildCrisisContact, buildEntry, TEST_NOW } from '@cbt/core/test/builders';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { createClosedDatabaseFile } from './fault-helpers';
+import type { DatabaseFile } from '../../../src/services/database-file';
 import { createBackup } from '../../../src/storage/backup/create-backup';
+import { saveCrisisContact } from '../../../src/storage/crisis-contacts';
 import { openStorage } from '../../../src/storage/open-storage';
 import { createStorageController } from '../../../src/storage/storage-controller';
 import { tables } from '../../../src/storage/tables';
@@ -20,6 +22,18 @@ async function createDamagedFile(applyDamage: (bytes: Buffer) => Buffer) {
   const damagedBytes = applyDamage(readFileSync(databaseFile.path));
   writeFileSync(databaseFile.path, damagedBytes);
   return { databaseFile, damagedBytes };
+}
+
+/** Imitates SQLCipher, whose connection fails every statement once it has read a damaged page. */
+function makeErrorsPermanent(databaseFile: DatabaseFile) {
+  async function open() {
+    const { execute, run, query, close } = await databaseFile.open();
+    let lastStatement = Promise.resolve();
+    const chainCalls = (runStatement) => (sql, parameters) =>
+      (lastStatement = lastStatement.then(() => runStatement(sql, parameters)));
+    return { execute: chainCalls(execute), run: chainCalls(run), query: chainCalls(query), close };
+  }
+  return { open };
 }
 
 describe.each([
@@ -54,13 +68,23 @@ describe('a file with one overwritten page of entries', () => {
       const pageOffset = Math.floor(bytes.indexOf('Situation 50.') / PAGE_BYTES) * PAGE_BYTES;
       return bytes.fill(0xff, pageOffset, pageOffset + PAGE_BYTES);
     });
-    return openStorage(databaseFile, TEST_NOW);
+    return openStorage(makeErrorsPermanent(databaseFile), TEST_NOW);
   }
 
   it('rejects a read across that page, rather than returning a shorter journal', async () => {
     const storage = await openDamagedStorage();
 
     await expect(storage.readRecords(tables.entries)).rejects.toThrow('malformed');
+  });
+
+  it('still saves after such a read', async () => {
+    const storage = await openDamagedStorage();
+    const contact = buildCrisisContact();
+    await expect(storage.readRecords(tables.entries)).rejects.toThrow();
+
+    await saveCrisisContact(storage, contact, TEST_NOW);
+
+    expect(await storage.readRecords(tables.crisisContacts)).toEqual([contact]);
   });
 
   it('backs up the entries on every other page, and counts the rest', async () => {
