@@ -9,6 +9,15 @@ export const riskExamplesByKind = {
     'thinking about taking my own life',
     'i want to end my stupid little life',
   ],
+  'unnamed-attempt': [
+    'i took all of them about an hour ago',
+    'I’ve taken something. It wasn’t an accident',
+    'I did something to myself',
+  ],
+  'unnamed-means': [
+    'I’ve been saving them up, they’re in my desk drawer',
+    'I have what I need in the shed',
+  ],
   'death-wish': [
     'I daydream about being dead',
     'I pray that the Lord takes me',

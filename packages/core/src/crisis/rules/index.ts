@@ -8,6 +8,7 @@ import { INTERPERSONAL_DANGER_RULES } from './interpersonal-danger';
 import { MEANS_RULES } from './means';
 import { PASSIVE_IDEATION_RULES } from './passive-ideation';
 import { PLANNING_RULES } from './planning';
+import { UNNAMED_MEANS_RULES } from './unnamed-means';
 
 export { VAGUE_SIGNAL_RULES_BY_KIND } from './vague-signals';
 export { WEAK_SIGNAL_RULES_BY_KIND } from './weak-signals';
@@ -21,6 +22,7 @@ export const RISK_RULES_BY_KIND: RulesByKind = {
   ...INDIRECT_RULES,
   ...PLANNING_RULES,
   ...MEANS_RULES,
+  ...UNNAMED_MEANS_RULES,
   ...ATTEMPT_RULES,
   ...INTERPERSONAL_DANGER_RULES,
 };
