@@ -54,6 +54,16 @@ describe('writing a plan', () => {
     expect(await app.readRecords(tables.miniPlans)).toEqual([]);
   });
 
+  it.each(['Done', 'Back'])('offers help for crisis text after "%s"', async (label) => {
+    await renderApp({ url: '/plan/new' });
+    await enterText(TITLE_LABEL, 'Tonight');
+    await enterText('Step 1', 'I want to kill myself');
+
+    await pressButton(label);
+
+    expect(screen.getByText('You don’t have to face this alone')).toBeOnTheScreen();
+  });
+
   it('stays open and says so when the save fails', async () => {
     const app = await renderApp({ url: '/plan/new' });
     await enterText(TITLE_LABEL, 'A slower morning');

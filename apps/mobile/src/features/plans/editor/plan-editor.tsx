@@ -19,7 +19,6 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
 import { COMPACT_FONT_SCALE, spacing } from '../../../ui/tokens';
-import { useCrisisGuard } from '../../crisis/use-crisis-guard';
 
 interface PlanEditorProps {
   title: string;
@@ -38,13 +37,11 @@ const saveStatusLabels: Record<SaveStatus, string> = {
 export function PlanEditor({ title, plan, savePlan, onDone }: PlanEditorProps): ReactElement {
   const { form, errors, saveStatus, changeTitle, stepActions, retrySave, submitForm } =
     usePlanEditor(plan, savePlan);
-  const checkForCrisis = useCrisisGuard();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [isFinishing, setIsFinishing] = useState(false);
 
   async function finishEditing(): Promise<void> {
     setIsFinishing(true);
-    checkForCrisis(form.title, ...form.steps.map((step) => step.text));
     if (await submitForm()) return onDone();
     setIsFinishing(false);
     // An over-long step shows its own error. Every other cause is explained at the top.
@@ -73,6 +70,9 @@ export function PlanEditor({ title, plan, savePlan, onDone }: PlanEditorProps): 
         label="What is this plan for?"
         labelVariant="heading"
         placeholder="A calmer Monday"
+        multiline
+        minLines={1}
+        submitBehavior="blurAndSubmit"
         value={form.title}
         onChangeText={changeTitle}
         error={errors.title}

@@ -10,13 +10,14 @@ import {
   type PlanFormErrors,
   type PlanFormStep,
 } from '@cbt/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 
 import { useServices } from '../../../services/services';
 import { useObservable } from '../../../services/use-device-state';
 import type { SaveStatus } from '../../../storage/autosaver';
 import type { Storage } from '../../../storage/storage';
 import { useAutosaver } from '../../../storage/use-autosaver';
+import { useCrisisGuard } from '../../crisis/use-crisis-guard';
 
 export type SavePlan = (storage: Storage, plan: MiniPlan) => Promise<void>;
 
@@ -44,6 +45,7 @@ interface PlanEditorState {
 export function usePlanEditor(plan: MiniPlan, savePlan: SavePlan): PlanEditorState {
   const { clock } = useServices();
   const autosaver = useAutosaver(savePlan);
+  const checkCrisisRisk = useCrisisGuard();
   const [initial] = useState(() => ({ plan, form: createPlanForm(plan) }));
   const [form, setForm] = useState(initial.form);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -52,6 +54,12 @@ export function usePlanEditor(plan: MiniPlan, savePlan: SavePlan): PlanEditorSta
   useEffect(() => {
     if (form !== initial.form) autosaver.schedule(applyPlanForm(initial.plan, form, clock.now()));
   }, [autosaver, clock, initial, form]);
+
+  const checkFormText = useEffectEvent(() => {
+    checkCrisisRisk(form.title, ...form.steps.map((step) => step.text));
+  });
+  // Done and Back both keep the text, so the crisis guard runs when the editor closes.
+  useEffect(() => () => checkFormText(), []);
 
   const stepActions = useMemo<StepActions>(() => {
     function updateSteps(getSteps: (steps: PlanFormStep[]) => PlanFormStep[]): void {
