@@ -1,14 +1,9 @@
-import {
-  buildConversation,
-  buildEntitlement,
-  buildMessage,
-  TEST_NOW,
-} from '@cbt/core/test/builders';
+import { buildConversation, buildEntitlement, buildMessage } from '@cbt/core/test/builders';
 import { expect, type Page } from '@playwright/test';
-import { subHours } from 'date-fns/subHours';
 
 import { defineScenes } from '../support/define-scenes';
 import { pressButton, waitForText } from '../support/open-app';
+import { scrollUntilVisible } from '../support/scroll-until-visible';
 
 const conversation = buildConversation();
 
@@ -37,17 +32,6 @@ const chatOptions = {
   records: { conversations: [conversation], messages },
 };
 
-const conversations = [
-  { title: 'My presentation' },
-  { title: 'I can’t switch off after work', unsentText: 'It happened again last night when I' },
-  { title: 'My sister hasn’t answered for three days and I keep…' },
-  { title: 'Untangle a thought' },
-  { title: 'Sunday evenings' },
-  { title: 'Moving house' },
-].map((fields, index) =>
-  buildConversation({ ...fields, updatedAt: subHours(TEST_NOW, index ** 3 * 13).toISOString() }),
-);
-
 function enterMessage(page: Page, text: string) {
   return page.getByRole('textbox', { name: 'Message' }).fill(text);
 }
@@ -55,15 +39,6 @@ function enterMessage(page: Page, text: string) {
 async function sendMessage(page: Page, text: string) {
   await enterMessage(page, text);
   await pressButton(page, 'Send');
-}
-
-/** Scrolls in steps of `deltaY`, through as many pages as it takes. */
-async function scrollToText(page: Page, text: string, deltaY: number) {
-  await page.mouse.move(200, 300);
-  await expect(async () => {
-    await page.mouse.wheel(0, deltaY);
-    await expect(page.getByText(text)).toBeInViewport({ timeout: 500 });
-  }).toPass({ intervals: [100], timeout: 90_000 });
 }
 
 defineScenes('chat first use', { url: '/ai' }, async (page, recordScene) => {
@@ -78,44 +53,6 @@ defineScenes('chat first use', { url: '/ai' }, async (page, recordScene) => {
   await waitForText(page, 'Box breathing');
   await recordScene('chat-breathing-offline');
 });
-
-defineScenes('chat list', { url: '/ai', records: { conversations } }, async (page, recordScene) => {
-  await waitForText(page, 'My presentation');
-  await recordScene('chat-list');
-  await pressButton(page, 'Options for My presentation');
-  await recordScene('chat-list-options');
-  await pressButton(page, 'Rename');
-  await recordScene('chat-list-rename');
-  await pressButton(page, 'Close');
-  const { y } = await page.getByText('My presentation').boundingBox();
-  await page.mouse.move(280, y);
-  await page.mouse.down();
-  await page.mouse.move(100, y, { steps: 12 });
-  await page.mouse.up();
-  await recordScene('chat-list-swiped');
-  await page.getByText('Delete', { exact: true }).first().click();
-  await waitForText(page, 'Delete this conversation?');
-  await recordScene('chat-list-delete');
-});
-
-defineScenes(
-  'chat many conversations',
-  {
-    url: '/ai',
-    records: {
-      conversations: Array.from({ length: 70 }, (_, index) =>
-        buildConversation({
-          title: `Conversation ${index}`,
-          lastMessageAt: subHours(TEST_NOW, index * 640).toISOString(),
-        }),
-      ),
-    },
-  },
-  async (page, recordScene) => {
-    await scrollToText(page, 'Conversation 69', 1500);
-    await recordScene('chat-list-oldest');
-  },
-);
 
 defineScenes('chat replies', chatOptions, async (page, recordScene) => {
   await pressButton(page, 'Make a mini-plan');
@@ -191,7 +128,7 @@ defineScenes(
   async (page, recordScene) => {
     await expect(page.getByText('Message 99.')).toBeInViewport({ ratio: 1 });
     await recordScene('chat-long');
-    await scrollToText(page, 'Message 0.', -1500);
+    await scrollUntilVisible(page, 'Message 0.', -1500);
     await pressButton(page, 'Make a mini-plan');
     await expect(page.getByRole('button', { name: 'Save plan' })).toBeInViewport({ ratio: 1 });
   },

@@ -19,12 +19,12 @@ export function AiStandingLabel(): ReactElement {
   return <Footnote>AI support, not a substitute for professional care.</Footnote>;
 }
 
-export function OfflineNotice({ isCompact }: { isCompact?: boolean }): ReactElement {
+export function OfflineNotice(): ReactElement {
   return (
     <Notice
       icon={WifiOff}
       title="You’re offline"
-      message={isCompact ? undefined : 'Exercises, your journal and panic help still work.'}
+      message="Exercises, your journal and panic help still work."
     />
   );
 }

@@ -14,8 +14,11 @@ interface TabHeaderProps {
 /** The top of a tab. It always offers Panic help. */
 export function TabHeader({ title, actions }: TabHeaderProps): ReactElement {
   return (
-    <Row wrap gap="sm" justify="space-between" style={styles.bar}>
-      <Text variant="title">{title}</Text>
+    <Row wrap={actions !== undefined} gap="sm" justify="space-between" style={styles.bar}>
+      {/* A larger title would not fit beside Panic help on a 320-point screen. */}
+      <Text variant="title" maxFontSizeMultiplier={1}>
+        {title}
+      </Text>
       <Row gap="sm">
         {actions}
         <PanicHelpButton />

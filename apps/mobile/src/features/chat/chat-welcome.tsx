@@ -27,8 +27,8 @@ export function ChatWelcome(): ReactElement {
         <Text variant="heading" align="center">
           Start wherever you are
         </Text>
-        <Text color="textSecondary" align="center">
-          Say what’s going on in your own words, or choose a way in.
+        <Text color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          Use your own words, or choose a way in.
         </Text>
         <Row wrap gap="md" align="stretch" style={styles.tiles}>
           {quickActions.map(({ label, icon, tone, disabled, onPress }) => (

@@ -37,7 +37,7 @@ export async function commitReply(
     // Delete all closes the storage, and the reply goes with its conversation.
     if (error instanceof StorageClosedError) return;
     updateLiveReply(storage, conversationId, { status: 'unsaved' });
-    showToast('error', 'The AI guide’s reply isn’t saved yet. Check your phone’s free space.');
+    showToast('error', 'The AI guide’s reply isn’t saved yet.');
   }
 }
 

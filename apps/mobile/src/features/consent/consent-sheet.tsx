@@ -1,12 +1,10 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 
 import { PointList, type Point } from '../../components/point-list';
 import { Button } from '../../ui/button';
-import { IconBadge } from '../../ui/icon-badge';
 import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 
@@ -19,16 +17,19 @@ interface ConsentSheetProps {
 const disclosures: Point[] = [
   {
     icon: Send,
+    tone: 'blue',
     title: 'What is sent',
     text: 'The messages or the entry you choose, today’s date and a random ID. We never ask for your name.',
   },
   {
     icon: ShieldCheck,
+    tone: 'green',
     title: 'What is kept',
     text: 'None of your words. Our own server writes a reply and keeps only a count of requests.',
   },
   {
     icon: HeartHandshake,
+    tone: 'rose',
     title: 'What it can’t do',
     text: 'It’s an AI, so it can be wrong. It can’t diagnose you or help in an emergency.',
   },
@@ -39,7 +40,6 @@ export function ConsentSheet({ isOpen, onAgree, onDecline }: ConsentSheetProps):
     <Sheet
       isOpen={isOpen}
       title="Before you use the AI guide"
-      badge={<IconBadge icon={Sparkles} tone="violet" size={52} />}
       onClose={onDecline}
       footer={
         <>

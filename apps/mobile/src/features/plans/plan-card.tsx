@@ -12,10 +12,11 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TitleBlock } from '../../components/title-block';
 import { TouchableCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { IconBadge } from '../../ui/icon-badge';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { StepProgress } from '../../ui/step-progress';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
@@ -30,14 +31,11 @@ export function PlanCard({ plan }: { plan: MiniPlan }): ReactElement {
         ) : (
           <IconBadge icon={ListChecks} tone="amber" />
         )}
-        <Column fill>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {getPlanTitle(plan)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {formatPlanProgress(plan)}
-          </Text>
-        </Column>
+        <TitleBlock
+          title={getPlanTitle(plan)}
+          subtitle={formatPlanProgress(plan)}
+          maxFontScale={1.5}
+        />
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </Row>
       {nextStep && (

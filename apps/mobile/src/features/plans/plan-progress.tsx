@@ -3,13 +3,13 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { TitleBlock } from '../../components/title-block';
 import { useServices } from '../../services/services';
 import { Card } from '../../ui/card';
 import { FadeIn } from '../../ui/fade-in';
 import { Icon } from '../../ui/icon';
-import { Column, Row } from '../../ui/layout';
+import { Row } from '../../ui/layout';
 import { StepProgress } from '../../ui/step-progress';
-import { Text } from '../../ui/text';
 import { useHaptics } from '../../ui/use-haptics';
 
 /** Marks the moment at which the last step is ticked, but not the opening of a finished plan. */
@@ -33,12 +33,11 @@ export function PlanProgress({ plan }: { plan: MiniPlan }): ReactElement {
   return (
     <Card tone={isFinished ? 'green' : undefined}>
       <Row gap="md">
-        <Column fill>
-          <Text variant="bodyStrong">{formatPlanProgress(plan)}</Text>
-          <Text variant="caption" color="textSecondary">
-            {isFinished ? 'You saw it through.' : 'Go at your own pace.'}
-          </Text>
-        </Column>
+        <TitleBlock
+          title={formatPlanProgress(plan)}
+          subtitle={isFinished ? 'You saw it through.' : 'Go at your own pace.'}
+          maxFontScale={1.5}
+        />
         {isFinished && (
           <FadeIn>
             <Icon icon={Sprout} color="green" size={36} />

@@ -40,8 +40,7 @@ export function PlansScreen(): ReactElement {
           emptyState={{
             scene: 'plan',
             title: 'Make it smaller',
-            message:
-              'A few small steps can make a hard thing easier to start. Write your own, or ask the AI guide.',
+            message: 'Turn a hard thing into a few small steps, on your own or with the AI guide.',
             action: writePlanAction,
           }}
         />

@@ -46,7 +46,7 @@ export function ProposedPlanCard({ planId, proposedPlan }: ProposedPlanCardProps
       </Row>
       <Text variant="quote">{proposedPlan.title}</Text>
       {proposedPlan.steps.map((step, stepIndex) => (
-        <Row key={stepIndex} gap="md" align="flex-start">
+        <Row key={stepIndex} accessible gap="md" align="flex-start">
           <StepNumber stepIndex={stepIndex} />
           <Text style={layoutStyles.fill}>{step.text}</Text>
         </Row>

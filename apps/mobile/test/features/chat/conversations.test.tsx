@@ -74,7 +74,7 @@ describe('the conversation list', () => {
 
     fireEvent.press(screen.getByText('Delete', { includeHiddenElements: true }));
 
-    expect(screen.getByText('Delete this conversation?')).toBeOnTheScreen();
+    expect(screen.getByText('Delete for good?')).toBeOnTheScreen();
   });
 
   it('leads to all plans', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { OfflineNotice } from '../../../components/ai-notices';
+import { Footnote } from '../../../components/footnote';
 import { SaveFailureNotice } from '../../../components/save-failure';
 import { useIsOnline } from '../../../services/use-device-state';
 import { radii, spacing } from '../../../ui/tokens';
@@ -26,6 +27,7 @@ export function ComposerNotices({
   onRetrySave,
 }: ComposerNoticesProps): ReactElement | null {
   const isOnline = useIsOnline();
+  const isCompact = availableHeight < MIN_HEIGHT_FOR_DETAILS;
   if (isOnline && !isFlagged && !hasSaveFailed) return null;
   return (
     <ScrollView
@@ -36,7 +38,7 @@ export function ComposerNotices({
     >
       {isFlagged && <CrisisBanner />}
       {hasSaveFailed && <SaveFailureNotice onRetry={onRetrySave} />}
-      {!isOnline && <OfflineNotice isCompact={availableHeight < MIN_HEIGHT_FOR_DETAILS} />}
+      {!isOnline && (isCompact ? <Footnote>You’re offline</Footnote> : <OfflineNotice />)}
     </ScrollView>
   );
 }

@@ -74,7 +74,7 @@ export function useComposer(conversation: Conversation): ComposerState {
     isTooLong,
     canSend: isSendAvailable && !isBlank(text),
     isFlagged,
-    hasSaveFailed: saveStatus === 'failed',
+    hasSaveFailed: saveStatus === 'failed' && !isBlank(text),
     changeText,
     sendMessage,
     retrySave: () => void autosaver.flush(),

@@ -64,8 +64,8 @@ export function ConversationOverlay({
       {kind === 'rename' && <RenameSheet conversation={conversation} onClose={closeOverlay} />}
       <Dialog
         isOpen={kind === 'delete'}
-        title="Delete this conversation?"
-        message="Its messages will be removed from this phone for good. Any plans you saved will stay."
+        title="Delete for good?"
+        message="The messages will go. Plans you saved will stay."
         confirmLabel="Delete conversation"
         isDestructive
         onConfirm={() => void confirmDeletion()}

@@ -28,7 +28,7 @@ function ConversationSummary({ conversation }: { conversation: Conversation }): 
   const replyStatus = useLiveReplyField(id, 'status');
   return (
     <>
-      <Text variant="bodyStrong" numberOfLines={2}>
+      <Text variant="bodyStrong" numberOfLines={3}>
         {title || 'Not sent yet'}
       </Text>
       {!isBlank(unsentText) && (

@@ -36,7 +36,7 @@ function PlansLink(): ReactElement {
     <PictureCard
       picture={<Illustration scene="plan" style={thumbnailStyle} />}
       title="Mini-plans"
-      subtitle="Small steps, one at a time"
+      subtitle="One step at a time"
       onPress={() => router.navigate('/plans')}
       trailing={<Icon icon={ChevronRight} color="textSecondary" size={18} />}
     />
@@ -61,7 +61,7 @@ export function ConversationsScreen(): ReactElement {
             <EmptyState
               scene="guide"
               title="Talk it through"
-              message="Untangle a thought, find a practice or make a small plan, at any hour."
+              message="Untangle a thought, find a practice or make a small plan."
               action={newConversationAction}
             />
             <PlansLink />

@@ -18,7 +18,7 @@ const END_THRESHOLD = 48;
 export function useAutoScroll(lastUserMessageId: string | undefined): AutoScrollProps {
   const ref = useRef<FlashListRef<string>>(null);
   const isEnabled = useRef(true);
-  const previousOffset = useRef(0);
+  const previousViewport = useRef({ offset: 0, height: 0 });
 
   const scrollToEnd = useCallback(() => {
     // FlashList's own scrollToEnd throws from a timer if the list has unmounted meanwhile.
@@ -35,10 +35,15 @@ export function useAutoScroll(lastUserMessageId: string | undefined): AutoScroll
     onLayout: scrollToEnd,
     onContentSizeChange: scrollToEnd,
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
-      const distanceFromEnd = contentSize.height - layoutMeasurement.height - contentOffset.y;
+      const viewport = { offset: contentOffset.y, height: layoutMeasurement.height };
+      const distanceFromEnd = contentSize.height - viewport.height - viewport.offset;
+      // The offset also falls when the keyboard closes, which changes the height.
+      const hasScrolledUp =
+        viewport.offset < previousViewport.current.offset &&
+        viewport.height === previousViewport.current.height;
       if (distanceFromEnd <= END_THRESHOLD) isEnabled.current = true;
-      else if (contentOffset.y < previousOffset.current) isEnabled.current = false;
-      previousOffset.current = contentOffset.y;
+      else if (hasScrolledUp) isEnabled.current = false;
+      previousViewport.current = viewport;
     },
   };
 }

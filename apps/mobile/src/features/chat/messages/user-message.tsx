@@ -63,13 +63,13 @@ export function UserMessage({
   const colors = useColors();
   return (
     <>
-      <Row align="flex-end" justify="flex-end">
-        <OptionsButton label="Options for your message" onPress={onOpenOptions} />
+      <Row align="flex-end" style={styles.row}>
         <View style={[styles.bubble, { backgroundColor: colors.primary }]}>
           <Text color="onPrimary" accessibilityLabel={`You: ${message.text}`}>
             {message.text}
           </Text>
         </View>
+        <OptionsButton label="Options for your message" onPress={onOpenOptions} />
       </Row>
       {(isLast || message.state !== 'sent') && <Delivery message={message} isLast={isLast} />}
     </>
@@ -77,6 +77,8 @@ export function UserMessage({
 }
 
 const styles = StyleSheet.create({
+  // Reversed, so that a screen reader reaches the message before its options.
+  row: { flexDirection: 'row-reverse' },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: spacing.lg,
