@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 
 import type { ExpoConfig } from 'expo/config';
+import { withRunOnce } from 'expo/config-plugins';
 
 import { createAppConfig } from './config/create-app-config';
 import { parseServerUrl } from './config/parse-server-url';
@@ -21,4 +22,9 @@ const config: ExpoConfig = {
   },
 };
 
-export default config;
+// Expo applies expo-dev-client's plugin wherever the package is installed, which would add a URL
+// scheme and a local-network permission to the release. An empty plugin takes its one run.
+export default withRunOnce(config, {
+  name: 'expo-dev-client',
+  plugin: (unchangedConfig) => unchangedConfig,
+});

@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist } from 'expo/config-plugins';
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from '../package.json';
 import { addLaunchShortcutHandlers } from './add-launch-shortcut-handlers';
@@ -76,6 +76,15 @@ function removePushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** The app is in English. In a right-to-left locale, Android would mirror its sliders and layout. */
+function disableRightToLeftLayout(config: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['android:supportsRtl'] = 'false';
+    return manifestConfig;
+  });
+}
+
 export function createAppConfig(variant: AppVariant): ExpoConfig {
   const { name, slug, scheme, applicationId, assetDirectory, allowsLocalHttp } = variant;
   const config: ExpoConfig = {
@@ -111,5 +120,5 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
     },
     plugins: listPlugins(variant),
   };
-  return addLaunchShortcutHandlers(removePushEntitlement(config));
+  return addLaunchShortcutHandlers(disableRightToLeftLayout(removePushEntitlement(config)));
 }

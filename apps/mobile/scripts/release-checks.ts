@@ -21,6 +21,12 @@ const MAX_BUNDLE_BYTES = 5_500_000;
 const DEV_SOURCE_PATTERN = /^\/(apps|packages)\/[^/]+\/(dev|test|e2e|benchmark|evaluation)\//;
 const SQLCIPHER_PROPERTY = 'expo.sqlite.useSQLCipher';
 
+const DISABLED_ANDROID_ATTRIBUTES = [
+  'android:allowBackup',
+  'android:supportsRtl',
+  'android:usesCleartextTraffic',
+];
+
 const ALLOWED_ANDROID_PERMISSIONS = [
   'android.permission.ACCESS_NETWORK_STATE',
   // expo-screen-capture crashes at launch on Android 14 without it.
@@ -52,7 +58,7 @@ function listAndroidErrors(config: NativeConfig): string[] {
   const errors = config.androidPermissions
     .filter((permission) => !ALLOWED_ANDROID_PERMISSIONS.includes(permission))
     .map((permission) => `Android permission ${permission} is not needed`);
-  for (const attributeName of ['android:allowBackup', 'android:usesCleartextTraffic']) {
+  for (const attributeName of DISABLED_ANDROID_ATTRIBUTES) {
     if (attributes[attributeName] !== 'false') errors.push(`${attributeName} must be false`);
   }
   if (!attributes['android:dataExtractionRules'])

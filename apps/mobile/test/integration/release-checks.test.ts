@@ -10,6 +10,7 @@ const validBundle = { platform: 'ios', sizeBytes: 5_500_000, sourcePaths: [ENTRY
 
 const validAttributes = {
   'android:allowBackup': 'false',
+  'android:supportsRtl': 'false',
   'android:usesCleartextTraffic': 'false',
   'android:dataExtractionRules': '@xml/rules',
 };
@@ -77,6 +78,7 @@ describe('listConfigErrors', () => {
   it.each([
     ['android:allowBackup', 'true'],
     ['android:allowBackup', undefined],
+    ['android:supportsRtl', 'true'],
     ['android:usesCleartextTraffic', 'true'],
     ['android:dataExtractionRules', undefined],
   ])('rejects %s=%s', (name, value) => {
