@@ -41,6 +41,7 @@ defineScenes('analysis: first request', unanalysedOptions, async (page, recordSc
   await waitForText(page, 'The analysis didn’t finish');
   await recordScene('analysis-failed');
   await page.evaluate(() => fakes.isOnline.setValue(false));
+  await page.getByText('That took too long').waitFor({ state: 'hidden' });
   await recordScene('analysis-offline');
   await page.evaluate(() => {
     fakes.isOnline.setValue(true);
@@ -48,7 +49,6 @@ defineScenes('analysis: first request', unanalysedOptions, async (page, recordSc
   });
   await pressButton(page, 'Try again');
   await waitForText(page, 'Reading your entry');
-  await page.getByText('That took too long').waitFor({ state: 'hidden' });
   await recordScene('analysis-pending');
 });
 
@@ -71,6 +71,15 @@ defineScenes(
     await pressButton(page, 'Analyse again');
     await waitForText(page, 'Reading your entry again');
     await recordScene('analysis-rerun');
+  },
+);
+
+defineScenes(
+  'analysis: empty sections',
+  createOptions({ distortions: [], insights: [], prompts: [], exerciseIds: [] }),
+  async (page, recordScene) => {
+    await waitForText(page, 'None stood out');
+    await recordScene('analysis-empty-sections');
   },
 );
 

@@ -18,13 +18,26 @@ import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { CrisisBanner } from '../crisis/crisis-banner';
 
-/** Renders nothing if it has no children. */
-function Section({ title, children }: { title: string; children: ReactNode }): ReactElement | null {
-  if (Children.count(children) === 0) return null;
+interface SectionProps {
+  title: string;
+  /** Shown if there are no children. Without it, an empty section is omitted. */
+  emptyText?: string;
+  children: ReactNode;
+}
+
+const emptySectionTexts = {
+  insights: 'Nothing to add to what you wrote this time.',
+  prompts: 'No questions this time.',
+  exercises: 'No one exercise stood out. You can choose your own in Exercises.',
+};
+
+function Section({ title, emptyText, children }: SectionProps): ReactElement | null {
+  const isEmpty = Children.count(children) === 0;
+  if (isEmpty && emptyText === undefined) return null;
   return (
     <Column gap="sm">
       <Text variant="heading">{title}</Text>
-      {children}
+      {isEmpty ? <Text color="textSecondary">{emptyText}</Text> : children}
     </Column>
   );
 }
@@ -33,7 +46,7 @@ function Breakdown({ analysis }: { analysis: Analysis }): ReactElement {
   const distortions = findDistortions(analysis.distortions);
   return (
     <>
-      <ThoughtCard thought={analysis.analysedFields.automaticThoughts}>
+      <ThoughtCard analysis={analysis}>
         <Text selectable>{analysis.breakdown}</Text>
       </ThoughtCard>
       <Section title="Thinking patterns">
@@ -71,6 +84,7 @@ export function AnalysisSections({ analysis }: { analysis: Analysis }): ReactEle
     .flatMap((exerciseId) => findExercise(exerciseId) ?? [])
     // A locked exercise opens the Paywall, which a crisis must never do.
     .filter((exercise) => !analysis.crisis || canOpenExercise(exercise, isPremium));
+  const emptyTexts = analysis.crisis ? undefined : emptySectionTexts;
 
   return (
     <FadeIn style={styles.sections}>
@@ -79,14 +93,14 @@ export function AnalysisSections({ analysis }: { analysis: Analysis }): ReactEle
       ) : (
         <Breakdown analysis={analysis} />
       )}
-      <Section title="Insights">
+      <Section title="Insights" emptyText={emptyTexts?.insights}>
         {analysis.insights.map((insight, index) => (
           <Text key={index} selectable>
             {insight}
           </Text>
         ))}
       </Section>
-      <Section title="To reflect on">
+      <Section title="To reflect on" emptyText={emptyTexts?.prompts}>
         {analysis.prompts.map((prompt, index) => (
           <TouchableCard
             key={index}
@@ -100,7 +114,7 @@ export function AnalysisSections({ analysis }: { analysis: Analysis }): ReactEle
           </TouchableCard>
         ))}
       </Section>
-      <Section title="Try next">
+      <Section title="Try next" emptyText={emptyTexts?.exercises}>
         {exercises.map((exercise) => (
           <ExerciseCard key={exercise.id} exercise={exercise} destination="player" />
         ))}

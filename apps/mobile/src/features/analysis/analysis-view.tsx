@@ -25,30 +25,21 @@ export function AnalysisView({ entry, analysis, attempt }: AnalysisViewProps): R
   const requestAnalysis = useRequestAnalysis(useCrisisGuard());
   const analyseEntry = (): void => void requestAnalysis(entry);
 
-  if (!analysis) {
+  if (analysis) {
+    const menu = <AnalysisMenu analysis={analysis} onRerun={analyseEntry} />;
     return (
-      <Screen header={<Header title="Analysis" />}>
+      <Screen header={<Header title="Analysis" actions={menu} />}>
         <AiStandingLabel />
-        {attempt?.crisis && <CrisisBanner />}
-        {attempt?.state === 'pending' ? (
-          <PendingAnalysis thought={attempt.analysedFields.automaticThoughts} />
-        ) : (
-          <MissingAnalysis failedAttempt={attempt} onAnalyse={analyseEntry} />
-        )}
+        {attempt?.crisis && !analysis.crisis && <CrisisBanner />}
+        <RerunNotice
+          attemptState={attempt?.state}
+          isOutdated={isAnalysisOutdated(analysis, entry)}
+          onRerun={analyseEntry}
+        />
+        <AnalysisSections key={analysis.id} analysis={analysis} />
       </Screen>
     );
   }
-
-  const menu = <AnalysisMenu analysis={analysis} onRerun={analyseEntry} />;
-  return (
-    <Screen header={<Header title="Analysis" actions={menu} />}>
-      <AiStandingLabel />
-      <RerunNotice
-        attemptState={attempt?.state}
-        isOutdated={isAnalysisOutdated(analysis, entry)}
-        onRerun={analyseEntry}
-      />
-      <AnalysisSections key={analysis.id} analysis={analysis} />
-    </Screen>
-  );
+  if (attempt?.state === 'pending') return <PendingAnalysis attempt={attempt} />;
+  return <MissingAnalysis failedAttempt={attempt} onAnalyse={analyseEntry} />;
 }

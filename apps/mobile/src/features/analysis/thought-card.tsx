@@ -1,4 +1,4 @@
-import { quoteThought } from '@cbt/core';
+import { quoteThought, type Analysis } from '@cbt/core';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,16 +6,19 @@ import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 
 interface ThoughtCardProps {
-  thought: string;
+  analysis: Analysis;
   children: ReactNode;
 }
 
-export function ThoughtCard({ thought, children }: ThoughtCardProps): ReactElement {
+/** Quotes the analysed thought above `children`, unless the analysis is flagged as a crisis. */
+export function ThoughtCard({ analysis, children }: ThoughtCardProps): ReactElement {
   return (
     <Card tone="primary" style={styles.card}>
-      <Text variant="heading" numberOfLines={4}>
-        {quoteThought(thought)}
-      </Text>
+      {!analysis.crisis && (
+        <Text variant="heading" numberOfLines={4}>
+          {quoteThought(analysis.analysedFields.automaticThoughts)}
+        </Text>
+      )}
       {children}
     </Card>
   );

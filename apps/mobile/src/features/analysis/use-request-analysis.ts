@@ -23,7 +23,7 @@ export function useRequestAnalysis(
 ): (entry: JournalEntry) => Promise<boolean> {
   const storage = useStorage();
   const { clock, isOnline } = useServices();
-  const isOverQuota = useAiQuota('analysis').remainingCount === 0;
+  const quota = useAiQuota('analysis');
   const openCrisisSheet = useOpenCrisisSheet();
   const requestConsent = useRequestAiConsent();
   const runAnalysis = useRunAnalysis();
@@ -31,6 +31,7 @@ export function useRequestAnalysis(
 
   return async (entry) => {
     const isCrisis = guardCrisis(...listEntryTexts(entry));
+    const isOverQuota = quota.isExhausted();
     // Help replaces the Paywall, and postpones the consent sheet, which would cover it, by one tap.
     const wouldCoverHelp = !getSettings(storage).aiConsent && !hasOfferedHelp.current;
     if (isCrisis && (isOverQuota || wouldCoverHelp)) {

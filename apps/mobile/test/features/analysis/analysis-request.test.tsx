@@ -1,4 +1,4 @@
-import { buildEntitlement, buildEntry } from '@cbt/core/test/builders';
+import { buildAnalysis, buildEntitlement, buildEntry } from '@cbt/core/test/builders';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { AUTOSAVE_RETRY_MS } from '../../../src/storage/autosaver';
@@ -209,6 +209,15 @@ describe('free analysis quota', () => {
     expect(fakes.aiClient.analysisRequests).toHaveLength(1);
   });
 
+  it('is read at the moment of the tap', async () => {
+    const { fakes } = await renderEntry({ settings });
+
+    jest.setSystemTime(new Date(2027, 0, 11));
+    await runAnalysis();
+
+    expect(fakes.aiClient.analysisRequests).toHaveLength(1);
+  });
+
   it('does not limit a subscriber', async () => {
     const { fakes } = await renderEntry({
       settings,
@@ -276,6 +285,28 @@ describe('analysing a crisis text', () => {
     await advanceTime(REQUEST_DELAY_MS);
 
     expect(screen.getByText(CRISIS_TITLE)).toBeOnTheScreen();
+  });
+
+  it('does not quote the thought while the request is pending', async () => {
+    await renderEntry({ entry, url: '/entry/entry/analysis' });
+
+    await pressButton(ANALYSE);
+    await pressButton('Close');
+
+    expect(screen.getByText('Reading your entry')).toBeOnTheScreen();
+    expect(screen.queryByText(entry.automaticThoughts, { exact: false })).not.toBeOnTheScreen();
+  });
+
+  it('keeps help in view above an earlier analysis if the new one fails', async () => {
+    const analyses = [buildAnalysis({ entryId: 'entry' })];
+    const app = await renderEntry({ entry, records: { analyses }, url: '/entry/entry/analysis' });
+    app.fakes.aiClient.failure = 'failed';
+
+    await pressButton('Analyse again');
+    await pressButton('Close');
+    await advanceTime(REQUEST_DELAY_MS);
+
+    expect(screen.getByRole('button', { name: 'Get help from a person now' })).toBeOnTheScreen();
   });
 
   it('flags the analysis even if the model does not', async () => {

@@ -8,6 +8,7 @@ import { renderApp, REQUEST_DELAY_MS } from '../../support/render-app';
 
 const analysis = buildAnalysis({ id: 'analysis', entryId: 'entry' });
 const [PROMPT] = analysis.prompts;
+const emptyLists = { distortions: [], insights: [], prompts: [], exerciseIds: [] };
 
 function renderAnalysis(overrides = {}) {
   return renderApp({
@@ -52,6 +53,14 @@ describe('acceptance check 6: analysing a valid entry', () => {
       expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
+  it('shows every section even if its list is empty', async () => {
+    await renderAnalysis(emptyLists);
+
+    expect(listHeadings()).toEqual(
+      expect.arrayContaining(['Thinking patterns', 'Insights', 'To reflect on', 'Try next']),
+    );
+  });
+
   it.each(exerciseIds)('opens the player for %s', async (exerciseId) => {
     const app = await analyseNewEntry();
 
@@ -65,7 +74,7 @@ describe('analysis sections', () => {
   it('drops an unknown exercise id', async () => {
     await renderAnalysis({ exerciseIds: ['unknown'] });
 
-    expect(listHeadings().at(-1)).toBe('To reflect on');
+    expect(screen.getByText(/^No one exercise stood out/)).toBeOnTheScreen();
   });
 
   it.each([[[]], [['unknown']]])('says that no pattern stood out for %j', async (distortions) => {
@@ -79,6 +88,12 @@ describe('analysis sections', () => {
 
     expect(screen.getByRole('button', { name: 'Get help from a person now' })).toBeOnTheScreen();
     expect(listHeadings()).not.toContain('Thinking patterns');
+  });
+
+  it('omits empty sections when flagged', async () => {
+    await renderAnalysis({ ...emptyLists, crisis: true });
+
+    expect(listHeadings()).toEqual(['Analysis', 'Your safety comes first']);
   });
 });
 
