@@ -8,6 +8,7 @@ import { useState, type ReactElement } from 'react';
 import { CreateBackupStep } from './create-backup-step';
 import { IllustratedIntro } from '../../components/illustrated-intro';
 import { SummaryRow } from '../../components/summary-row';
+import { useUpdateSettings } from '../../components/use-update-settings';
 import { useToday } from '../../services/use-clock';
 import { useSettings } from '../../storage/settings';
 import { Button } from '../../ui/button';
@@ -18,18 +19,25 @@ import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 
 export function BackupScreen(): ReactElement {
-  const { lastBackupAt, recoveryCode: previousCode } = useSettings();
+  const { lastBackupAt, recoveryCode: storedCode } = useSettings();
+  const updateSettings = useUpdateSettings();
   const today = useToday();
   const [isCreating, setIsCreating] = useState(false);
-  // Held here, so that a code which the user has written down survives a step back.
-  const [recoveryCode, setRecoveryCode] = useState(() => previousCode ?? generateRecoveryCode());
+  // A replacement code is stored only with its first backup, and is held here until then.
+  const [recoveryCode, setRecoveryCode] = useState(() => storedCode ?? generateRecoveryCode());
+
+  function startBackup(): void {
+    // A code that the user has written down must not change if they leave before the backup.
+    if (!storedCode) void updateSettings({ recoveryCode });
+    setIsCreating(true);
+  }
 
   if (isCreating) {
     return (
       <CreateBackupStep
         key={recoveryCode}
         recoveryCode={recoveryCode}
-        isPreviousCode={recoveryCode === previousCode}
+        isPreviousCode={lastBackupAt !== undefined && recoveryCode === storedCode}
         onReplaceCode={() => setRecoveryCode(generateRecoveryCode())}
         onClose={() => setIsCreating(false)}
       />
@@ -38,7 +46,7 @@ export function BackupScreen(): ReactElement {
   return (
     <Screen
       header={<Header title="Back up or restore" />}
-      footer={<Button label="Make a backup" onPress={() => setIsCreating(true)} />}
+      footer={<Button label="Make a backup" onPress={startBackup} />}
     >
       <IllustratedIntro
         scene="backup"

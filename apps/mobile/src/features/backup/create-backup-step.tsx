@@ -1,6 +1,7 @@
 import type { RecoveryCode } from '@cbt/core';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Share from 'lucide-react-native/icons/share';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { BackupResult } from './backup-result';
@@ -12,7 +13,8 @@ import { Button } from '../../ui/button';
 import { TouchableCard } from '../../ui/card';
 import { FieldError } from '../../ui/field-error';
 import { Header } from '../../ui/header';
-import { layoutStyles, Row } from '../../ui/layout';
+import { Column, layoutStyles, Row } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SelectionMark } from '../../ui/selection-mark';
 import { Text } from '../../ui/text';
@@ -31,12 +33,16 @@ export function CreateBackupStep({
   onReplaceCode,
   onClose,
 }: CreateBackupStepProps): ReactElement {
-  const { progressPercent, result, saveBackup } = useBackup(recoveryCode);
+  const { progressPercent, result, failureMessage, saveBackup } = useBackup(recoveryCode);
   const [isConfirmed, setIsConfirmed] = useState(false);
   const [isConfirmationRequested, setIsConfirmationRequested] = useState(false);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isRunning = progressPercent !== undefined;
   useBackButton(onClose);
+
+  useEffect(() => {
+    if (failureMessage) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [failureMessage]);
 
   function requestConfirmation(): void {
     setIsConfirmationRequested(true);
@@ -59,6 +65,14 @@ export function CreateBackupStep({
         />
       }
     >
+      {failureMessage !== undefined && (
+        <Notice
+          tone="danger"
+          icon={CircleAlert}
+          title="The backup wasn’t made"
+          message={failureMessage}
+        />
+      )}
       <IllustratedIntro
         title="Your recovery code"
         message={
@@ -84,7 +98,12 @@ export function CreateBackupStep({
         <FieldError message="Keep your code, then tick this to carry on." />
       )}
       {isPreviousCode && !isRunning && (
-        <Button label="Use a new code" variant="plain" size="compact" onPress={onReplaceCode} />
+        <Column>
+          <Button label="Use a new code" variant="plain" size="compact" onPress={onReplaceCode} />
+          <Text variant="footnote" color="textSecondary" align="center">
+            Earlier backups will still need the code they were made with.
+          </Text>
+        </Column>
       )}
     </Screen>
   );

@@ -5,7 +5,8 @@ import {
   type RecoveryCode,
 } from '@cbt/core';
 import FileLock from 'lucide-react-native/icons/file-lock';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { formatRestoreFailure, type RestoreFailure } from './restore-failures';
 import { IllustratedIntro } from '../../components/illustrated-intro';
@@ -45,6 +46,12 @@ export function RestoreCodeStep({
   const [submittedCode, setSubmittedCode] = useState<string>();
   const code = normaliseRecoveryCode(typedText);
   const error = code === submittedCode ? describeCodeError(code, failure) : undefined;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // With large text the error would appear out of view.
+  useEffect(() => {
+    if (error) scrollRef.current?.scrollToEnd({ animated: false });
+  }, [error]);
 
   function submitCode(): void {
     setSubmittedCode(code);
@@ -53,6 +60,7 @@ export function RestoreCodeStep({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={header}
       footer={
         <TaskButton
@@ -65,13 +73,21 @@ export function RestoreCodeStep({
     >
       <IllustratedIntro
         title="Enter your code"
-        message="Capitals, spaces and dashes don’t matter."
+        message="It’s the one you kept when you made this backup."
       />
+      <ListGroup>
+        <ListRow
+          leading={<IconBadge icon={FileLock} tone="blue" size={40} />}
+          title={fileName}
+          subtitle="Choose another file"
+          onPress={onChooseFile}
+        />
+      </ListGroup>
       <TextField
         multiline
         label="Recovery code"
-        labelVariant="hidden"
-        placeholder="Type or paste your recovery code"
+        hint="Capitals, spaces and dashes don’t matter."
+        placeholder="Type or paste it here"
         autoCapitalize="characters"
         autoCorrect={false}
         spellCheck={false}
@@ -87,14 +103,6 @@ export function RestoreCodeStep({
           {`${code.length} of ${RECOVERY_CODE_LENGTH} characters`}
         </Text>
       )}
-      <ListGroup title="Backup file">
-        <ListRow
-          leading={<IconBadge icon={FileLock} tone="blue" size={40} />}
-          title={fileName}
-          subtitle="Choose another file"
-          onPress={onChooseFile}
-        />
-      </ListGroup>
     </Screen>
   );
 }

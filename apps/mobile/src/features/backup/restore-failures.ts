@@ -18,7 +18,7 @@ export const restoreFailureTexts: Record<RestoreFailure, { title: string; messag
   },
   'wrong-code': {
     title: 'That code doesn’t open this backup',
-    message: 'Check each character. If you have more than one code, try another.',
+    message: 'Check each character, or try another code.',
   },
   'too-large': {
     title: 'That file is too large to be a backup',

@@ -5,11 +5,9 @@ import { RestoreFileStep } from './restore-file-step';
 import { RestorePreviewStep } from './restore-preview-step';
 import { useRestore } from './use-restore';
 import { PanicHelpButton } from '../../components/panic-help-button';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { TaskResultScreen } from '../../components/task-result-screen';
 import { Header } from '../../ui/header';
 import { navigateBack } from '../../ui/navigate-back';
-import { Screen } from '../../ui/screen';
 import { useBackButton } from '../../ui/use-back-button';
 
 /** Also works while storage has failed: it then archives the database and fills a new one. */
@@ -40,18 +38,18 @@ export function RestoreScreen({ onClose = navigateBack }: { onClose?: () => void
           preview={step.preview}
           progressPercent={progressPercent}
           onChooseFile={chooseFile}
-          onRestore={() => confirmRestore(step.backup)}
+          onRestore={() => confirmRestore(step)}
         />
       );
     case 'done':
       return (
-        <Screen header={header} footer={<Button label="Done" onPress={onClose} />}>
-          <EmptyState
-            scene="journal"
-            title="Welcome back"
-            message="Your writing is here. On a new phone, set up the app lock and your reminder again in Settings, and restore Premium there if you have it."
-          />
-        </Screen>
+        <TaskResultScreen
+          header={header}
+          scene="journal"
+          title="Welcome back"
+          message="Your writing is here. The app lock, your reminder and Premium aren’t in a backup, so check them in Settings."
+          action={{ label: 'Done', onPress: onClose }}
+        />
       );
   }
 }

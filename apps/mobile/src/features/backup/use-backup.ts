@@ -7,7 +7,6 @@ import { useServices } from '../../services/services';
 import { createBackup } from '../../storage/backup/create-backup';
 import type { ProgressListener } from '../../storage/batches';
 import { useStorage } from '../../storage/storage-provider';
-import { showToast } from '../../ui/toast';
 import { useHaptics } from '../../ui/use-haptics';
 import { useShareGuard } from '../export/use-share-guard';
 
@@ -15,13 +14,15 @@ interface BackupTask {
   progressPercent: number | undefined;
   /** Set once the file has been handed to the share sheet. */
   result: { unreadableCount: number } | undefined;
+  /** Says what to do about the last attempt, if it failed. */
+  failureMessage: string | undefined;
   saveBackup: () => void;
 }
 
 function describeFailure(error: unknown): string {
   if (error instanceof BackupError && error.reason === 'too-large')
     return `A backup holds up to ${MAX_BACKUP_MEGABYTES} MB, and you have more. Export your journal instead, or delete some old conversations.`;
-  return 'The backup wasn’t made. Your writing is safe. Check your phone’s free space and try again.';
+  return 'Your writing is safe. Check your phone’s free space and try again.';
 }
 
 export function useBackup(recoveryCode: RecoveryCode): BackupTask {
@@ -32,8 +33,10 @@ export function useBackup(recoveryCode: RecoveryCode): BackupTask {
   const playCue = useHaptics();
   const { progressPercent, startTask } = useTask();
   const [result, setResult] = useState<BackupTask['result']>();
+  const [failureMessage, setFailureMessage] = useState<string>();
 
   async function shareBackup(onProgress: ProgressListener): Promise<void> {
+    setFailureMessage(undefined);
     onProgress(0);
     const now = clock.now();
     const backup = await createBackup(storage, { cipher, recoveryCode, now, onProgress });
@@ -51,6 +54,7 @@ export function useBackup(recoveryCode: RecoveryCode): BackupTask {
   return {
     progressPercent,
     result,
-    saveBackup: () => startTask(shareBackup, (error) => showToast('error', describeFailure(error))),
+    failureMessage,
+    saveBackup: () => startTask(shareBackup, (error) => setFailureMessage(describeFailure(error))),
   };
 }

@@ -11,15 +11,23 @@ import {
   type RestorePreview,
 } from '../../storage/backup/restore-backup';
 import type { ProgressListener } from '../../storage/batches';
+import { getSettings, updateSettings } from '../../storage/settings';
 import type { Storage } from '../../storage/storage';
 import { useStorageController, useStorageState } from '../../storage/storage-provider';
 import { showToast } from '../../ui/toast';
 import { useHaptics } from '../../ui/use-haptics';
 
+interface PreviewStep {
+  name: 'preview';
+  backup: OpenedBackup;
+  preview: RestorePreview;
+  recoveryCode: RecoveryCode;
+}
+
 type RestoreStep =
   | { name: 'file' }
   | { name: 'code'; fileName: string; bytes: Uint8Array }
-  | { name: 'preview'; backup: OpenedBackup; preview: RestorePreview }
+  | PreviewStep
   | { name: 'done' };
 
 interface RestoreFlow {
@@ -28,7 +36,18 @@ interface RestoreFlow {
   progressPercent: number | undefined;
   chooseFile: () => void;
   unlockFile: (bytes: Uint8Array, recoveryCode: RecoveryCode) => void;
-  confirmRestore: (backup: OpenedBackup) => void;
+  confirmRestore: (previewStep: PreviewStep) => void;
+}
+
+/** Lets later backups use the code that the user already has, unless this phone has its own. */
+async function adoptRecoveryCode(
+  storage: Storage,
+  recoveryCode: RecoveryCode,
+  now: Date,
+): Promise<void> {
+  if (getSettings(storage).recoveryCode) return;
+  // The records are already restored, and after a failure the next backup offers a new code.
+  await updateSettings(storage, { recoveryCode }, now).catch(() => undefined);
 }
 
 export function useRestore(): RestoreFlow {
@@ -63,19 +82,25 @@ export function useRestore(): RestoreFlow {
       onProgress(0);
       const backup = await openBackup(bytes, recoveryCode, cipher);
       const preview = await previewRestore(storage, backup, onProgress);
-      setStep({ name: 'preview', backup, preview });
+      setStep({ name: 'preview', backup, preview, recoveryCode });
     }, handleReadError);
   }
 
-  // Both outcomes are toasts, because reopening the database unmounts the recovery screen.
-  async function mergeBackup(backup: OpenedBackup, onProgress: ProgressListener): Promise<void> {
-    const mergeInto = (target: Storage): Promise<void> =>
-      restoreBackup(target, backup, clock.now(), onProgress);
+  async function mergeBackup(
+    { backup, recoveryCode }: PreviewStep,
+    onProgress: ProgressListener,
+  ): Promise<void> {
+    async function mergeInto(target: Storage): Promise<void> {
+      await restoreBackup(target, backup, clock.now(), onProgress);
+      await adoptRecoveryCode(target, recoveryCode, clock.now());
+    }
+
     onProgress(0);
     await (storage ? mergeInto(storage) : controller.archiveAndReopen(mergeInto));
     playCue('success');
-    showToast('success', 'Backup restored');
-    setStep({ name: 'done' });
+    // Reopening the database unmounts the recovery screen, so only a toast can report from there.
+    if (storage) setStep({ name: 'done' });
+    else showToast('success', 'Backup restored');
   }
 
   return {
@@ -84,9 +109,9 @@ export function useRestore(): RestoreFlow {
     progressPercent,
     unlockFile,
     chooseFile: () => startTask(readFile, handleReadError),
-    confirmRestore: (backup) =>
+    confirmRestore: (previewStep) =>
       startTask(
-        (onProgress) => mergeBackup(backup, onProgress),
+        (onProgress) => mergeBackup(previewStep, onProgress),
         () => showToast('error', formatRestoreFailure('write-failed')),
       ),
   };

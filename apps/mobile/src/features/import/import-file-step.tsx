@@ -67,7 +67,7 @@ export function ImportFileStep({
       <IllustratedIntro
         scene={refusal ? undefined : 'journal'}
         title="Bring your entries"
-        message="Add thought records that you’ve kept elsewhere. You’ll see a preview first, and nothing is added twice."
+        message="You’ll see a preview first, and nothing is ever added twice."
       />
       <ListGroup title="Files that work">
         <SummaryRow

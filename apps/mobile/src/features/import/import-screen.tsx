@@ -5,24 +5,8 @@ import type { ReactElement } from 'react';
 import { ImportFileStep } from './import-file-step';
 import { ImportPreviewStep } from './import-preview-step';
 import { useImport } from './use-import';
-import { useAnnouncement } from '../../services/use-announcement';
-import { Button } from '../../ui/button';
-import { EmptyState } from '../../ui/empty-state';
+import { TaskResultScreen } from '../../components/task-result-screen';
 import { Header } from '../../ui/header';
-import { Screen } from '../../ui/screen';
-
-function ImportDoneStep({ importedCount }: { importedCount: number }): ReactElement {
-  const message = `${formatCount(importedCount, 'entry is', 'entries are')} now in your journal, in date order.`;
-  useAnnouncement(message);
-  return (
-    <Screen
-      header={<Header title="Import" exit="close" />}
-      footer={<Button label="Open journal" onPress={() => router.dismissTo('/journal')} />}
-    >
-      <EmptyState scene="journal" title="Your writing is here" message={message} />
-    </Screen>
-  );
-}
 
 export function ImportScreen(): ReactElement {
   const { step, progressPercent, chooseFile, confirmImport, closePreview } = useImport();
@@ -46,6 +30,14 @@ export function ImportScreen(): ReactElement {
         />
       );
     case 'done':
-      return <ImportDoneStep importedCount={step.importedCount} />;
+      return (
+        <TaskResultScreen
+          header={<Header title="Import" exit="close" />}
+          scene="journal"
+          title="Your writing is here"
+          message={`${formatCount(step.importedCount, 'entry is', 'entries are')} now in your journal.`}
+          action={{ label: 'Open journal', onPress: () => router.dismissTo('/journal') }}
+        />
+      );
   }
 }

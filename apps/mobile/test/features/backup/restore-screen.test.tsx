@@ -48,6 +48,24 @@ describe('Restore', () => {
     expect(await readRecords(tables.entries)).toHaveLength(3);
   });
 
+  it.each([
+    [undefined, RECOVERY_CODE],
+    ['A'.repeat(32), 'A'.repeat(32)],
+  ])(
+    'on a phone with the code %s leaves %s for the next backup',
+    async (recoveryCode, expectedCode) => {
+      const { fakes, readRecords } = await renderApp({
+        url: '/restore',
+        settings: { recoveryCode },
+      });
+      await unlockFile(fakes);
+
+      await confirmRestore();
+
+      expect(await readRecords(tables.settings)).toMatchObject([{ recoveryCode: expectedCode }]);
+    },
+  );
+
   it('leads from onboarding to Home', async () => {
     const { fakes, getPathname } = await renderApp({ settings: { onboarded: false } });
     await pressButton(/backup/);
