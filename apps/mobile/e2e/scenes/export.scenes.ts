@@ -17,7 +17,7 @@ defineScenes('export: options', { url: '/export', records }, async (page, record
   await recordScene('export-options');
   await page.getByRole('radio', { name: 'Choose dates' }).click();
   await recordScene('export-dates');
-  await page.getByText('Anyone with the file').scrollIntoViewIfNeeded();
+  await page.getByText('Drafts and conversations').scrollIntoViewIfNeeded();
   await recordScene('export-switches');
   await page.evaluate(() => (fakes.databaseFile.faults.read = 'fail'));
   await page.getByRole('radio', { name: 'Choose entries' }).click();

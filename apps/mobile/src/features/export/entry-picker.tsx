@@ -76,10 +76,12 @@ export function EntryPicker({ selectedIds, onToggle, onClose }: EntryPickerProps
     <FixedScreen
       header={<Header title="Choose entries" onExit={onClose} />}
       footer={
-        <Button
-          label={selectedIds.length > 0 ? `Use ${selectionText}` : 'Done'}
-          onPress={onClose}
-        />
+        data.length > 0 && (
+          <Button
+            label={selectedIds.length > 0 ? `Use ${selectionText}` : 'Done'}
+            onPress={onClose}
+          />
+        )
       }
     >
       {data.length > 0 ? (

@@ -1,5 +1,4 @@
 import { formatCount, MAX_PDF_ENTRIES } from '@cbt/core';
-import LockOpen from 'lucide-react-native/icons/lock-open';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
@@ -19,9 +18,9 @@ import { useRecord } from '../../storage/use-records';
 import { Card } from '../../ui/card';
 import { FieldError } from '../../ui/field-error';
 import { Header } from '../../ui/header';
-import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { COMPACT_FONT_SCALE } from '../../ui/tokens';
 
 const DEFAULT_OPTIONS: ExportOptions = {
   format: 'pdf',
@@ -70,20 +69,28 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
       />
     );
   }
+  const footer = (
+    <>
+      <Text
+        variant="footnote"
+        color="textSecondary"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        Anyone with the file can read it
+      </Text>
+      <TaskButton
+        label={options.format === 'pdf' ? 'Share report' : 'Share file'}
+        icon={Share}
+        disabled={entryCount + sessionCount === 0 || isTooLongForPdf}
+        progressLabel="Preparing your file"
+        progressPercent={progressPercent}
+        onPress={shareExport}
+      />
+    </>
+  );
   return (
-    <Screen
-      header={<Header title="Export" />}
-      footer={
-        <TaskButton
-          label={options.format === 'pdf' ? 'Share report' : 'Share file'}
-          icon={Share}
-          disabled={entryCount + sessionCount === 0 || isTooLongForPdf}
-          progressLabel="Preparing your file"
-          progressPercent={progressPercent}
-          onPress={shareExport}
-        />
-      }
-    >
+    <Screen header={<Header title="Export" />} footer={footer}>
       <Text variant="heading">
         {entryId ? 'Share this entry' : 'What would you like to share?'}
       </Text>
@@ -113,11 +120,9 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
         canIncludePractice={canIncludePractice}
         onChange={setOptions}
       />
-      <Notice
-        icon={LockOpen}
-        title="Anyone with the file can read it"
-        message="It isn’t encrypted. Drafts and conversations are never included."
-      />
+      <Text variant="caption" color="textSecondary">
+        Drafts and conversations are never included.
+      </Text>
     </Screen>
   );
 }

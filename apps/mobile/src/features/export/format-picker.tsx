@@ -13,7 +13,7 @@ import { Column, Row } from '../../ui/layout';
 import { GroupTitle } from '../../ui/list-group';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
 
 interface FormatPickerProps {
   value: ExportFormat;
@@ -45,11 +45,17 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
               style={[styles.option, { borderColor: isSelected ? colors.primary : colors.surface }]}
               onPress={() => onChange(format)}
             >
-              <Row gap="sm">
+              <Row wrap gap="sm">
                 <Icon icon={icon} color="primary" size={18} />
-                <Text variant="bodyStrong">{title}</Text>
+                <Text variant="bodyStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+                  {title}
+                </Text>
               </Row>
-              <Text variant="footnote" color="textSecondary">
+              <Text
+                variant="footnote"
+                color="textSecondary"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {hint}
               </Text>
             </TouchableCard>
@@ -61,6 +67,5 @@ export function FormatPicker({ value, onChange }: FormatPickerProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  // Two to a line, or one when large text makes an option wider.
-  option: { flexGrow: 1, minWidth: '48.5%', gap: 2, padding: spacing.md, borderWidth: 2 },
+  option: { flexGrow: 1, flexBasis: '45%', gap: 2, padding: spacing.md, borderWidth: 2 },
 });

@@ -1,22 +1,19 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
-import { useIsLocked } from '../lock/use-is-locked';
-
 /**
- * The returned function tells whether the share sheet may open. A file that becomes ready after
- * the user has left must not be offered above Panic help or the lock.
+ * The returned function tells whether the caller is still mounted and focused. A file that becomes
+ * ready after the user has left must not be offered above another screen, such as Panic help.
  */
 export function useShareGuard(): () => boolean {
-  const isLocked = useIsLocked();
-  const canShareRef = useRef(false);
+  const isFocused = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      canShareRef.current = !isLocked;
+      isFocused.current = true;
       return () => {
-        canShareRef.current = false;
+        isFocused.current = false;
       };
-    }, [isLocked]),
+    }, []),
   );
-  return () => canShareRef.current;
+  return () => isFocused.current;
 }

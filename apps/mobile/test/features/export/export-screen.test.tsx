@@ -10,6 +10,7 @@ import {
   pressControl,
 } from '../../support/interactions';
 import { renderApp, type RenderAppOptions } from '../../support/render-app';
+import { relockApp, renderUnlockedApp, unlockApp } from '../lock/render-with-lock';
 
 const entries = ['2026-12-01', '2027-01-01', '2027-01-02', '2027-01-08'].map((localDate) =>
   buildEntry({ localDate, automaticThoughts: `Thought of ${localDate}` }),
@@ -117,6 +118,16 @@ describe('Export', () => {
     await advanceTime(50);
 
     expect(fakes.files.sharedFiles).toEqual([]);
+  });
+
+  it('shares a file that became ready behind the lock once the app is unlocked', async () => {
+    const { fakes } = await renderUnlockedApp({ url: '/export', records: { entries } });
+    fireEvent.press(await screen.findByRole('button', { name: 'Share report' }));
+    await relockApp(fakes);
+
+    await unlockApp(fakes);
+
+    expect(fakes.files.sharedFiles).toHaveLength(1);
   });
 
   it('says so when the file cannot be made', async () => {
