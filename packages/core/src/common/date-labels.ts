@@ -21,7 +21,8 @@ export function formatRelativeDay(localDate: LocalDate, today: LocalDate): strin
 
 /**
  * Returns "Today, 8:12". The time is omitted if `timestamp` falls on another day than `localDate`,
- * as it does for a backdated record or after travel.
+ * as it does for a backdated record or after travel, or exactly at the start of that day, as it
+ * does for an entry imported without a time.
  */
 export function formatRecordTime(
   timestamp: string,
@@ -30,5 +31,6 @@ export function formatRecordTime(
 ): string {
   const instant = new Date(timestamp);
   const dayLabel = formatRelativeDay(localDate, today);
-  return toLocalDate(instant) === localDate ? `${dayLabel}, ${format(instant, 'H:mm')}` : dayLabel;
+  const hasTime = toLocalDate(instant) === localDate && instant > parseLocalDate(localDate);
+  return hasTime ? `${dayLabel}, ${format(instant, 'H:mm')}` : dayLabel;
 }

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { formatRecordTime, formatRelativeDay } from '../../src';
+import { formatRecordTime, formatRelativeDay, parseImportFile } from '../../src';
 import { TEST_NOW, TEST_TODAY } from '../builders';
 
 describe('formatRelativeDay', () => {
@@ -23,5 +23,11 @@ describe('formatRecordTime', () => {
 
   it('omits the time of a backdated record', () => {
     expect(formatRecordTime(TEST_NOW.toISOString(), TEST_TODAY, '2027-01-07')).toBe('Yesterday');
+  });
+
+  it('omits the time of an entry imported with only a date', () => {
+    const [entry] = parseImportFile(`Date,Automatic thoughts\n${TEST_TODAY},A thought`).entries;
+
+    expect(formatRecordTime(entry.createdAt, TEST_TODAY, entry.localDate)).toBe('Today');
   });
 });
