@@ -15,6 +15,15 @@ defineScenes('journal: empty', { url: '/journal' }, async (page, recordScene) =>
   await recordScene('journal-empty');
 });
 
+defineScenes(
+  'journal: only a draft',
+  { url: '/journal', records: { entries: [buildDraft()] } },
+  async (page, recordScene) => {
+    await waitForText(page, 'Whenever you’re ready');
+    await recordScene('journal-only-draft');
+  },
+);
+
 defineScenes('journal: list', { url: '/journal', records }, async (page, recordScene) => {
   await waitForText(page, 'This week');
   await recordScene('journal-list');

@@ -18,6 +18,11 @@ export const emotionFamilies: readonly EmotionFamily[] = [
     emotionIds: ['anxious', 'worried', 'panicky', 'afraid', 'nervous', 'insecure', 'uneasy'],
   },
   {
+    id: 'anger',
+    title: 'Anger',
+    emotionIds: ['angry', 'frustrated', 'irritated', 'resentful', 'jealous', 'disgusted'],
+  },
+  {
     id: 'sadness',
     title: 'Sadness',
     emotionIds: ['sad', 'lonely', 'hopeless', 'hurt', 'disappointed', 'grieving', 'empty'],
@@ -26,11 +31,6 @@ export const emotionFamilies: readonly EmotionFamily[] = [
     id: 'shame',
     title: 'Shame and guilt',
     emotionIds: ['ashamed', 'guilty', 'embarrassed', 'inadequate', 'rejected', 'regretful'],
-  },
-  {
-    id: 'anger',
-    title: 'Anger',
-    emotionIds: ['angry', 'frustrated', 'irritated', 'resentful', 'jealous', 'disgusted'],
   },
   {
     id: 'strain',

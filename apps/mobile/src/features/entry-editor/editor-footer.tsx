@@ -7,25 +7,30 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Row } from '../../ui/layout';
-import type { Action } from '../../ui/notice';
 import { BUTTON_HEIGHT, spacing } from '../../ui/tokens';
 import { AnalysisAvailability } from '../analysis/analysis-availability';
 
 interface EditorFooterProps {
+  isLastPart: boolean;
   onDelete: () => void;
   onAnalyse: () => void;
-  mainAction: Action;
+  onContinue: () => void;
 }
 
 const MIN_WIDTH_FOR_FULL_LABEL = 375;
 
-export function EditorFooter({ onDelete, onAnalyse, mainAction }: EditorFooterProps): ReactElement {
+export function EditorFooter({
+  isLastPart,
+  onDelete,
+  onAnalyse,
+  onContinue,
+}: EditorFooterProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_FULL_LABEL;
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <>
-      {!isKeyboardVisible && <AnalysisAvailability />}
+      {isLastPart && !isKeyboardVisible && <AnalysisAvailability />}
       <Row gap="sm">
         <IconButton icon={Trash} label="Delete entry" size={BUTTON_HEIGHT} onPress={onDelete} />
         <Button
@@ -36,7 +41,7 @@ export function EditorFooter({ onDelete, onAnalyse, mainAction }: EditorFooterPr
           onPress={onAnalyse}
           style={styles.analyseButton}
         />
-        <Button {...mainAction} />
+        <Button label={isLastPart ? 'Finish' : 'Next'} onPress={onContinue} />
       </Row>
     </>
   );

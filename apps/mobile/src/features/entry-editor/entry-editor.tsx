@@ -94,13 +94,10 @@ export function EntryEditor({
   );
   const footer = (
     <EditorFooter
+      isLastPart={nextPartId === undefined}
       onDelete={() => setOverlay('delete')}
       onAnalyse={actions.analyseEntry}
-      mainAction={
-        nextPartId
-          ? { label: 'Next', onPress: () => openPart(nextPartId) }
-          : { label: 'Finish', onPress: actions.saveEntry }
-      }
+      onContinue={nextPartId ? () => openPart(nextPartId) : actions.saveEntry}
     />
   );
 

@@ -39,7 +39,7 @@ export function PinnedText({ label, text, tone }: PinnedTextProps): ReactElement
       </TouchableCard>
       <Sheet isOpen={isSheetOpen} title={label} onClose={() => setIsSheetOpen(false)}>
         <Card tone={tone}>
-          <Text variant="quote">{text}</Text>
+          <Text selectable>{text}</Text>
         </Card>
       </Sheet>
     </>

@@ -36,7 +36,7 @@ export function useEditorActions(
   const requestAnalysis = useRequestAnalysis(guardCrisis);
   const closeEntryScreens = useCloseEntryScreens();
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
-  const isLocked = useRef(false);
+  const isBusy = useRef(false);
   const entryId = form.entry.getValue().id;
 
   // Unmounting covers every way to leave, including the back gesture.
@@ -50,11 +50,11 @@ export function useEditorActions(
 
   /** Ignores presses while another action runs or the editor closes. */
   async function runAction(action: () => Promise<boolean>, exitEditor: () => void): Promise<void> {
-    if (isLocked.current) return;
-    isLocked.current = true;
+    if (isBusy.current) return;
+    isBusy.current = true;
     // Another screen, such as Panic help, may have opened during the action and must stay open.
     if ((await action()) && navigation.isFocused()) exitEditor();
-    else isLocked.current = false;
+    else isBusy.current = false;
   }
 
   async function validateAndSave(action: EntryAction): Promise<boolean> {

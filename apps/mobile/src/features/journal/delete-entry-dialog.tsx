@@ -13,7 +13,7 @@ export function DeleteEntryDialog(props: DeleteEntryDialogProps): ReactElement {
     <Dialog
       isDestructive
       title="Delete this entry?"
-      message="It will be removed from this phone, along with any analysis. This can’t be undone."
+      message="Any analysis goes too. This can’t be undone."
       confirmLabel="Delete"
       cancelLabel="Keep it"
       {...props}

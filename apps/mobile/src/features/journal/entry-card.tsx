@@ -51,7 +51,7 @@ export function EntryCard({ entry, today }: EntryCardProps): ReactElement {
       onPress={() => router.navigate(`/entry/${entry.id}`)}
       style={styles.card}
     >
-      <Row wrap gap="xs" justify="space-between" style={styles.timeLine}>
+      <Row wrap gap="xs" justify="space-between" style={styles.timeRow}>
         <Text variant="caption" color="textSecondary">
           {timeLabel}
         </Text>
@@ -85,6 +85,6 @@ export function EntryCard({ entry, today }: EntryCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
-  timeLine: { minHeight: 26 },
+  timeRow: { minHeight: 26, alignContent: 'center' },
   tags: { gap: 6, marginTop: spacing.xs },
 });

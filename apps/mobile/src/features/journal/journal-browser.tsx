@@ -86,21 +86,35 @@ export function JournalBrowser(): ReactElement {
       {drafts.length > 0 && <DraftList drafts={drafts} />}
     </Column>
   );
-  const noResults = (
-    <EmptyState
-      scene="search"
-      title="Nothing matches"
-      message="Try another word or a different emotion."
-      action={{ label: 'Show all entries', onPress: filter.clearFilter }}
-    />
-  );
+
+  /** Fills the list when it has no saved entry to show. */
+  function renderEmptyState(): ReactElement | null {
+    if (!filter.isActive) {
+      return (
+        <EmptyState
+          scene="journal"
+          title="Whenever you’re ready"
+          message="Entries appear here once you’ve saved them."
+        />
+      );
+    }
+    if (drafts.length > 0) return null;
+    return (
+      <EmptyState
+        scene="search"
+        title="Nothing matches"
+        message="Try another word or a different emotion."
+        action={{ label: 'Show all entries', onPress: filter.clearFilter }}
+      />
+    );
+  }
 
   return (
     <FixedScreen header={isNarrow ? <TabHeader title="Journal" /> : wideHeader}>
       <EntryList
         selection={filter.selections.saved}
         header={listHeader}
-        emptyState={filter.isActive && drafts.length === 0 ? noResults : null}
+        emptyState={renderEmptyState()}
         bottomPadding={BUTTON_HEIGHT + spacing.xl}
       />
       {filter.typedText === '' && (

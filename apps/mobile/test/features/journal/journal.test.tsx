@@ -109,6 +109,12 @@ describe('journal list', () => {
     expect(app.getPathname()).toBe('/entry/new');
   });
 
+  it('says where saved entries will appear while there is only a draft', async () => {
+    await renderJournal([buildEntry({ status: 'draft' })]);
+
+    expect(screen.getByText('Entries appear here once you’ve saved them.')).toBeOnTheScreen();
+  });
+
   it('shows one heading for each period', async () => {
     await renderJournal([workEntry, buildEntry(), dinnerEntry]);
 
