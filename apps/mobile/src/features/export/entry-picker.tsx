@@ -1,6 +1,7 @@
 import { formatCount, type LocalDate } from '@cbt/core';
 import { FlashList } from '@shopify/flash-list';
-import { memo, type ReactElement } from 'react';
+import { useNavigation } from 'expo-router';
+import { memo, useEffect, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { EntryExcerpt } from './entry-excerpt';
@@ -62,6 +63,15 @@ const EntryOption = memo(function EntryOption({
   );
 });
 
+/** The picker is not a route, so iOS's back swipe would close Export and drop the selection. */
+function useDisabledBackSwipe(): void {
+  const navigation = useNavigation();
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
+}
+
 export function EntryPicker({ selectedIds, onToggle, onClose }: EntryPickerProps): ReactElement {
   const today = useToday();
   const {
@@ -72,6 +82,7 @@ export function EntryPicker({ selectedIds, onToggle, onClose }: EntryPickerProps
   } = usePagedRecordIds(tables.entries, savedEntries);
   const selectionText = formatCount(selectedIds.length, 'entry', 'entries');
   useBackButton(onClose);
+  useDisabledBackSwipe();
   return (
     <FixedScreen
       header={<Header title="Choose entries" onExit={onClose} />}

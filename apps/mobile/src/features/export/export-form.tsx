@@ -77,7 +77,7 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
         align="center"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
-        Anyone with the file can read it
+        Anyone with the file can read it.
       </Text>
       <TaskButton
         label={options.format === 'pdf' ? 'Share report' : 'Share file'}
@@ -120,7 +120,7 @@ export function ExportForm({ entryId }: { entryId: string | undefined }): ReactE
         canIncludePractice={canIncludePractice}
         onChange={setOptions}
       />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="footnote" color="textSecondary" align="center">
         Drafts and conversations are never included.
       </Text>
     </Screen>
