@@ -61,7 +61,7 @@ export const anxietyProgramme: Programme = {
       title: 'The precautions that keep fear alive',
       lesson: [
         'Someone who fears looking foolish reads every email five times before sending it. Nobody ever complains. What have they learnt? That five readings are all that stand between them and humiliation.',
-        'CBT calls these habits safety behaviours. Sitting by the exit, rehearsing a coffee order and asking “are you sure you’re not annoyed?” can all be examples. They differ from sensible care, like wearing a seat belt, in that the danger is small and the precaution keeps growing. Each one takes the credit when nothing goes wrong, so years of good outcomes leave the fear untouched.',
+        'The rereading is a safety behaviour. So, often, are sitting by the exit, rehearsing a coffee order and asking “are you sure you’re not annoyed?” They differ from sensible care, like wearing a seat belt, in that the danger is small and the precaution keeps growing. Each one takes the credit when nothing goes wrong, so years of good outcomes leave the fear untouched.',
         'Reasoning only gets you so far here, because you may already know that the fear is overblown. What shifts it is finding out. Look for one of your own precautions today, in a situation where only a little awkwardness is at stake, and consider what you might learn by leaving it out once.',
       ],
       takeaway: 'You only discover that you didn’t need a precaution by going without it.',

@@ -22,6 +22,7 @@ export const changeProgramme: Programme = {
         'Most people going through a change carry a private timetable, and most believe they’re behind. It can be worse when the change was your idea, or is supposed to be good news. You wanted the job, the baby or the new city, so what right have you to be miserable?',
         'Self-criticism presents itself as a way of getting you moving. But being attacked puts you on the defensive even when the attacker is you, and it’s hard to learn a new life while flinching.',
         'CBT often uncovers a double standard here. If a friend were in your position, you’d see at once how much they had lost and how much they were having to learn. You wouldn’t be lying to make them feel better. You would be taking more of the facts into account. Next time you catch the timetable talking, ask who set it, and whether you’d hold anyone else to it.',
+        'And if the misery hasn’t lifted in a fortnight, especially after a birth, tell a doctor.',
       ],
       takeaway: 'The kinder view of yourself is often the more accurate one.',
       exerciseId: 'chg-letter-from-a-friend',
@@ -50,7 +51,7 @@ export const changeProgramme: Programme = {
       title: 'Living without the answer',
       lesson: [
         'People waiting for news often say they’d rather hear the worst than go on not knowing. An open question is uncomfortable, and the mind tends to read that discomfort as a sign that the answer will be bad.',
-        'So you try to close the gap. You refresh the page, ask another friend, plan for six different futures. Each brings a few minutes’ ease, and each teaches you that doubt is something you can’t be left alone with. CBT calls this intolerance of uncertainty. As certainty isn’t on offer, it works on the tolerance.',
+        'So you try to close the gap. You refresh the page, ask another friend, plan for six different futures. Each brings a few minutes’ ease, and each teaches you that doubt is something you can’t be left alone with. As certainty isn’t on offer, CBT works on the other half of the problem: your tolerance of uncertainty.',
         'You already have more than you think. You don’t know that the bus will come or that dinner will turn out well, and you go ahead regardless. When the itch to check arrives today, ask whether there could really be anything new since last time. If not, try leaving it for ten minutes and see what the itch does.',
       ],
       takeaway: 'Not knowing yet is different from bad news.',
@@ -70,7 +71,7 @@ export const changeProgramme: Programme = {
       title: 'Today is a poor guide to next year',
       lesson: [
         'When you imagine the future, you build it out of how you feel now. If you’re lonely in a new town, you picture the same loneliness with different weather. What you can’t picture is the neighbour you haven’t met, or the day you stop needing the map.',
-        'CBT calls this fortune telling, and people are reliably bad at it in one particular way: we forget that we adapt. Adjusting is so gradual that it’s nearly invisible from inside. Nobody notices the first morning on which they didn’t think about it.',
+        'As fortune tellers, we are reliably wrong in one particular way: we forget that we adapt. Adjusting is so gradual that it’s nearly invisible from inside. Nobody notices the first morning on which they didn’t think about it.',
         'Looking backwards is a better guide. What can you do now that you couldn’t in the first week? What was filling your mind three years ago, and how often does it come up today? Some losses stay with us, and life grows around them. But the rawness of being new to something is a stage, and you’re already some way into it.',
       ],
       takeaway: 'How it feels now is not how it has to feel for good.',

@@ -11,7 +11,7 @@ export const motivationProgramme: Programme = {
       lesson: [
         'It seems obvious that you feel like doing something and then you do it. When you’re well, that’s often how it goes. When you’re low, the feeling doesn’t come, so you wait. The days get emptier, there’s less in them to enjoy or be pleased about, and you feel like doing even less.',
         'None of this is laziness. Pulling back is a natural response to feeling bad, and it does bring some relief. It just happens to cut off the supply of the things that would help.',
-        'Behavioural activation, one of the best-studied parts of CBT, turns the order round. You do a small thing because it’s in the plan, and let your mood catch up when it can. The size matters: if you can’t face it, it’s too big, and there is always a smaller version. If you’ve felt low most days for two weeks or more, make one of your small things a call to a doctor.',
+        'Behavioural activation, one of the best-studied parts of CBT, turns the order round. You do a small thing because it’s in the plan, and let your mood catch up when it can. The size matters: if you can’t face it, it’s too big, and there is always a smaller version. If you’ve felt low most days for two weeks or more, make one of your small things a call to a doctor. If life has stopped seeming worth living, make that call today.',
       ],
       takeaway: 'You don’t have to feel like it to begin.',
       exerciseId: 'mot-one-small-thing',

@@ -12,6 +12,7 @@ export const stressProgramme: Programme = {
         'Burnout tends to show in three ways. You’re exhausted, and sleep doesn’t fix it. You’ve gone numb or cynical about things you used to care about. And however much you do, you feel you’re doing it badly.',
         'It is what happens when demands outrun your time, support and say in things for months on end, whether at work, in study or in caring for someone. Conscientious people are prone to it, because their answer to falling behind is to try harder. That’s a good answer to a bad week. Over a year, it spends the very energy that recovery needs.',
         'So please don’t make this programme another thing to excel at. Miss days if you need to. ACT suggests one question to start with: since you can’t do all of it, which part do you most want to have done? Something is going to be dropped either way, and you may as well be the one who picks.',
+        'Depression, anaemia and thyroid trouble can feel much the same. If you’ve been this tired for weeks, see a doctor too.',
       ],
       takeaway: 'When the load is too big, trying harder isn’t the way out.',
       exerciseId: 'str-set-one-thing-down',

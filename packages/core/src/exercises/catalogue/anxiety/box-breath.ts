@@ -17,7 +17,7 @@ export const boxBreath: Exercise = {
     {
       kind: 'text',
       title: 'Lean on something',
-      body: 'A chair, a wall or the floor will do. You’ll breathe round the four sides of a square. If holding feels wrong or you get light-headed, skip the holds or stop.',
+      body: 'A chair, a wall or the floor will do. You’ll breathe round the four sides of a square. Skip the holds if they feel wrong, or if you’re pregnant or have a heart or lung condition. Stop if you get light-headed.',
     },
     {
       kind: 'choice',

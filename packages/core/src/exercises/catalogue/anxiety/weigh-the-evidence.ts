@@ -17,7 +17,7 @@ export const weighTheEvidence: Exercise = {
     {
       kind: 'text',
       title: 'Choose a thought that could be wrong',
-      body: 'Guesses about what people think, or verdicts on yourself, are good candidates. Grief, mistreatment and real danger don’t belong on these scales. You don’t have to prove those.',
+      body: 'Guesses about what people think, or about what will happen, are good candidates. Grief, mistreatment and real danger don’t belong on these scales. You don’t have to prove those.',
     },
     {
       kind: 'input',

@@ -59,7 +59,7 @@ export const yearFromNow: Exercise = {
     {
       kind: 'text',
       title: 'Come back to today',
-      body: 'You still have the walk ahead of you, and it’s done one ordinary day at a time. See whether any of that advice can be used before bedtime.',
+      body: 'The walk is done one ordinary day at a time, so see whether any of that advice can be used before bedtime. If you couldn’t picture a future with you in it, please tell someone you trust, a doctor or a crisis line today.',
       quotedAnswerId: 'advice',
     },
   ],

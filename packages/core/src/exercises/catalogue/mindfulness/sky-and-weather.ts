@@ -43,7 +43,7 @@ export const skyAndWeather: Exercise = {
     },
     {
       kind: 'timer',
-      title: 'Be the room it happens in',
+      title: 'Room for all of it',
       body: 'Return to today’s weather. The sky has space for all of it, and doesn’t have to hold any of it up or hurry it along.',
       seconds: 50,
     },

@@ -39,7 +39,7 @@ export const oneSmallThing: Exercise = {
     {
       kind: 'input',
       title: 'Shrink it',
-      body: 'Cut it down until you could manage it feeling exactly as you do now. A run becomes a walk to the corner. Cooking becomes toast on a proper plate.',
+      body: 'Cut it down until you could manage it feeling exactly as you do now. A run becomes a walk to the corner. Cooking becomes toast on a proper plate. If an illness makes you worse after effort, stay within your limits.',
       quotedAnswerId: 'activity',
       answerId: 'action',
       label: 'My small thing',

@@ -64,6 +64,11 @@ export const understandAnAttack: Exercise = {
     },
     {
       kind: 'text',
+      title: 'Reasons to doubt it',
+      body: 'In panic, your heart works much as it does on the stairs, and you have more air than you need. Blood pressure tends to rise, so fainting is rare. Feeling unreal passes and isn’t madness. And far less shows than you think.',
+    },
+    {
+      kind: 'text',
       title: 'When to get it checked',
       body: 'See a doctor if you haven’t yet, as other conditions can feel like panic. Call emergency services for chest pain that is crushing, spreading or new, for fainting or severe breathlessness, or if you’re unsure.',
     },

@@ -28,7 +28,7 @@ export const tenseAndRelease: Exercise = {
     {
       kind: 'timer',
       title: 'Face',
-      body: 'Screw up your eyes and nose, as if you’d bitten a lemon. Five counts, then let it all smooth out. Leave a gap between your teeth.',
+      body: 'Wrinkle your nose and forehead, as if you’d bitten a lemon. Five counts, then let it all smooth out. Leave a gap between your teeth.',
       seconds: 45,
     },
     {
@@ -40,7 +40,7 @@ export const tenseAndRelease: Exercise = {
     {
       kind: 'timer',
       title: 'Stomach',
-      body: 'Firm your stomach, as though a cat were about to jump on your lap. After five, let it go round and soft, so that your breath can move it.',
+      body: 'Firm your stomach, as though a cat were about to jump on your lap. After five, let it go round and soft, so that your breath can move it. Leave out the squeeze if you’re pregnant.',
       seconds: 45,
     },
     {
