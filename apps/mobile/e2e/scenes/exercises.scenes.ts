@@ -39,9 +39,6 @@ defineScenes(
   async (page, recordScene) => {
     await waitForText(page, 'Past sessions');
     await recordScene('exercises-detail');
-    await pressButton(page, 'Start again');
-    await recordScene('exercises-restart-dialog');
-    await pressButton(page, 'Keep my answers');
     await page.getByText('Past sessions').scrollIntoViewIfNeeded();
     await recordScene('exercises-past-sessions');
     await pressButton(page, 'See all sessions');

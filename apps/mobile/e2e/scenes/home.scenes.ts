@@ -1,4 +1,10 @@
-import { buildEntry, TEST_NOW } from '@cbt/core/test/builders';
+import { focusAreas } from '@cbt/core';
+import {
+  buildEntry,
+  buildProgrammeProgress,
+  buildSession,
+  TEST_NOW,
+} from '@cbt/core/test/builders';
 
 import { createSampleSeed } from '../../dev/sample-data';
 import { defineScenes } from '../support/define-scenes';
@@ -29,6 +35,24 @@ defineScenes(
   async (page, recordScene) => {
     await waitForText(page, 'Welcome back');
     await recordScene('home-returning');
+  },
+);
+
+defineScenes(
+  'home after an interrupted exercise',
+  { records: { sessions: [buildSession({ finishedAt: undefined, stepIndex: 2 })] } },
+  async (page, recordScene) => {
+    await waitForText(page, 'Pick up where you left off');
+    await recordScene('home-interrupted');
+  },
+);
+
+defineScenes(
+  'home after every programme',
+  { records: { programmeProgress: focusAreas.map((area) => buildProgrammeProgress(area, 7)) } },
+  async (page, recordScene) => {
+    await scrollToText(page, 'Today’s step');
+    await recordScene('home-programmes-finished');
   },
 );
 

@@ -72,6 +72,8 @@ defineScenes(
   async (page, recordScene) => {
     await waitForText(page, 'You left off here');
     await recordScene('player-long-quote');
+    await pressButton(page, 'Start again');
+    await recordScene('player-restart-dialog');
   },
 );
 
@@ -97,13 +99,15 @@ defineScenes(
 );
 
 defineScenes(
-  'player after a crisis note',
-  buildResumeOptions('anx-box-breath', 5),
+  'player after a crisis answer',
+  buildResumeOptions('anx-box-breath', 4),
   async (page, recordScene) => {
     await page.getByRole('textbox').fill('I don’t want to be alive any more');
-    await pressButton(page, 'Finish');
+    await pressButton(page, 'Next');
     await pressButton(page, 'Close');
-    await waitForText(page, 'Get help from a person now');
+    await recordScene('player-crisis');
+    await pressButton(page, 'Finish');
+    await waitForText(page, 'You made time for this');
     await recordScene('player-completion-crisis');
   },
 );

@@ -42,7 +42,7 @@ export function ExerciseCard({
         <>
           {accessory?.element}
           {isLocked && <Icon icon={Lock} color="textSecondary" />}
-          {!isLocked && destination === 'player' && <IconBadge icon={Play} />}
+          {!isLocked && destination !== 'detail' && <IconBadge icon={Play} />}
         </>
       }
     />

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 
 import { useIsPremium } from './use-is-premium';
 
-export type ExerciseDestination = 'detail' | 'player';
+const destinationPaths = { detail: '', player: '/play', programmePlayer: '/play?from=programme' };
+export type ExerciseDestination = keyof typeof destinationPaths;
 
 /** Why the Paywall opened. It arrives there as route parameters. */
 export type PaywallTrigger =
@@ -15,7 +16,7 @@ export function openPaywall(trigger: PaywallTrigger): void {
 }
 
 export function getExercisePath(exerciseId: string, destination: ExerciseDestination): string {
-  return destination === 'player' ? `/exercise/${exerciseId}/play` : `/exercise/${exerciseId}`;
+  return `/exercise/${exerciseId}${destinationPaths[destination]}`;
 }
 
 /** The returned function opens the exercise, or the Paywall if it is locked. */

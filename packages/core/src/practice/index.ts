@@ -1,5 +1,6 @@
 export * from './breathing';
 export * from './favourite';
+export * from './interrupted-exercise';
 export * from './mood-change';
 export * from './practice-session';
 export * from './session-texts';

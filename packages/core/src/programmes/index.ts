@@ -1,4 +1,5 @@
 export * from './catalogue';
+export * from './lookup';
 export * from './programme';
 export * from './programme-progress';
 export * from './programme-status';

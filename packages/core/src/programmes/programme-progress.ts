@@ -2,12 +2,15 @@ import { type } from 'arktype';
 
 import { baseRecordSchema, localDateSchema, timestampSchema, toLocalDate } from '../common';
 import { focusAreaSchema, type FocusArea } from '../exercises';
+import { PROGRAMME_DAY_COUNT } from './programme';
+
+const dayIndexSchema = type('number.integer >= 0').lessThan(PROGRAMME_DAY_COUNT);
 
 /** `id` is the programme's focus area. */
 export const programmeProgressSchema = baseRecordSchema.merge({
   id: focusAreaSchema,
   startedAt: timestampSchema,
-  completedDays: type({ dayIndex: '0 <= number.integer < 7', localDate: localDateSchema }).array(),
+  completedDays: type({ dayIndex: dayIndexSchema, localDate: localDateSchema }).array(),
 });
 export type ProgrammeProgress = typeof programmeProgressSchema.infer;
 

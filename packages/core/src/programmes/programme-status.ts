@@ -12,10 +12,6 @@ export interface ProgrammeStatus {
   hasCompletedDayToday: boolean;
 }
 
-export function findProgramme(focusArea: string): Programme | undefined {
-  return Object.values(programmes).find((programme) => programme.focusArea === focusArea);
-}
-
 export function getProgrammeStatus(
   focusArea: FocusArea,
   progressRecords: readonly ProgrammeProgress[],

@@ -1,5 +1,6 @@
 import { categoryLabels, type Exercise } from '@cbt/core';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Play from 'lucide-react-native/icons/play';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useMemo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -7,19 +8,17 @@ import { useWindowDimensions } from 'react-native';
 import { ExerciseGate } from './exercise-gate';
 import { FavouriteButton } from './favourite-button';
 import { PastSessions, SessionCountRow } from './past-sessions';
-import { StartActions } from './start-actions';
 import { categoryTones } from '../../components/category-tones';
 import { ExercisePicture } from '../../components/exercise-picture';
 import { LoadFailureNotice } from '../../components/load-failure-notice';
+import { useOpenExercise } from '../../components/navigation';
+import { useFocusedQuery } from '../../components/use-focused-query';
 import { useUpdateSettings } from '../../components/use-update-settings';
 import { loadExerciseActivity, type ExerciseActivity } from '../../storage/sessions';
 import { useSettings } from '../../storage/settings';
 import { tables } from '../../storage/tables';
-import {
-  useStorageQuery,
-  type QueryResult,
-  type StorageQuery,
-} from '../../storage/use-storage-query';
+import type { QueryResult, StorageQuery } from '../../storage/use-storage-query';
+import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Header } from '../../ui/header';
 import { Icon } from '../../ui/icon';
@@ -41,7 +40,7 @@ function useExerciseActivity(exerciseId: string): QueryResult<ExerciseActivity> 
     }),
     [exerciseId],
   );
-  return useStorageQuery(query);
+  return useFocusedQuery(query);
 }
 
 function RationaleCard({ exercise }: { exercise: Exercise }): ReactElement {
@@ -63,6 +62,7 @@ function RationaleCard({ exercise }: { exercise: Exercise }): ReactElement {
 function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
   const { readAloud } = useSettings();
   const updateSettings = useUpdateSettings();
+  const openExercise = useOpenExercise();
   const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
   const { status, data: activity, retry } = useExerciseActivity(exercise.id);
   const hasSessions = activity !== undefined && activity.finishedCount > 0;
@@ -71,7 +71,13 @@ function ExerciseDetail({ exercise }: { exercise: Exercise }): ReactElement {
     <Screen
       hero={<ExercisePicture exercise={exercise} style={{ height: heroHeight }} />}
       header={<Header isOverPicture actions={<FavouriteButton exerciseId={exercise.id} />} />}
-      footer={<StartActions exercise={exercise} unfinishedSession={activity?.unfinishedSession} />}
+      footer={
+        <Button
+          label={activity?.unfinishedSession ? 'Resume' : 'Start'}
+          icon={Play}
+          onPress={() => openExercise(exercise, 'player')}
+        />
+      }
     >
       <Row wrap gap="sm">
         <Tag

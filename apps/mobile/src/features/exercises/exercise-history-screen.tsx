@@ -5,11 +5,13 @@ import { useMemo, type ReactElement } from 'react';
 
 import { MissingExerciseScreen } from './missing-exercise-screen';
 import { useOpenExercise } from '../../components/navigation';
+import { RecordList } from '../../components/record-list';
 import { selectExerciseSessions } from '../../storage/sessions';
+import { tables } from '../../storage/tables';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { FixedScreen } from '../../ui/screen';
-import { SessionList } from '../history/session-list';
+import { SessionCard } from '../history/session-card';
 
 /** Has no `ExerciseGate`: past sessions stay readable after a subscription lapses. */
 export function ExerciseHistoryScreen(): ReactElement {
@@ -20,9 +22,10 @@ export function ExerciseHistoryScreen(): ReactElement {
   if (!exercise) return <MissingExerciseScreen />;
   return (
     <FixedScreen header={<Header title={exercise.title} />}>
-      <SessionList
+      <RecordList
+        table={tables.sessions}
         selection={selection}
-        variant="answers"
+        renderRecord={(sessionId) => <SessionCard sessionId={sessionId} variant="answers" />}
         emptyState={
           <EmptyState
             scene={exercise.category}

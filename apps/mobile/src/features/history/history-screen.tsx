@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 
-import { SessionList } from './session-list';
+import { SessionCard } from './session-card';
+import { RecordList } from '../../components/record-list';
 import { selectSessions, type SessionStatus } from '../../storage/sessions';
+import { tables } from '../../storage/tables';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { FixedScreen } from '../../ui/screen';
@@ -36,10 +38,11 @@ export function HistoryScreen(): ReactElement {
         </>
       }
     >
-      <SessionList
+      <RecordList
         key={status}
+        table={tables.sessions}
         selection={selection}
-        variant="subject"
+        renderRecord={(id) => <SessionCard sessionId={id} variant="subject" />}
         emptyState={
           <EmptyState
             scene="progress"

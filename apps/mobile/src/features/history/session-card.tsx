@@ -1,10 +1,10 @@
-import { formatSessionTime, listSessionTexts } from '@cbt/core';
+import { formatSessionTime, getSessionTitle, listSessionTexts } from '@cbt/core';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 
 import { formatSessionRatings } from './session-ratings';
-import { getSessionTitle, SessionPicture } from './session-subject';
+import { SessionPicture } from './session-picture';
 import { PictureCard, thumbnailStyle } from '../../components/picture-card';
 import { useToday } from '../../services/use-clock';
 import { tables } from '../../storage/tables';
@@ -42,7 +42,7 @@ export const SessionCard = memo(function SessionCard({
     return (
       <PictureCard
         picture={<SessionPicture exerciseId={session.exerciseId} style={thumbnailStyle} />}
-        title={getSessionTitle(session.exerciseId)}
+        title={getSessionTitle(session)}
         subtitle={ratings ? `${time}\n${ratings}` : time}
         trailing={chevron}
         onPress={openSession}

@@ -1,6 +1,7 @@
 import {
   findExercise,
   formatSessionTime,
+  getSessionTitle,
   listSessionTexts,
   PANIC_HELP_ID,
   type PracticeSession,
@@ -13,7 +14,7 @@ import { StyleSheet } from 'react-native';
 
 import { AnswerList } from './answer-list';
 import { RatingFigures } from './session-ratings';
-import { getSessionTitle, SessionPicture } from './session-subject';
+import { SessionPicture } from './session-picture';
 import { ExerciseCard } from '../../components/exercise-card';
 import { useOpenExercise } from '../../components/navigation';
 import { useToday } from '../../services/use-clock';
@@ -69,7 +70,7 @@ export function SessionDetails({ session, onDelete }: SessionDetailsProps): Reac
     >
       <SessionPicture exerciseId={session.exerciseId} style={styles.picture} />
       <Column gap="xs">
-        <Text variant="title">{getSessionTitle(session.exerciseId)}</Text>
+        <Text variant="title">{getSessionTitle(session)}</Text>
         <Text color="textSecondary">{session.finishedAt ? time : `In progress · ${time}`}</Text>
       </Column>
       <RatingFigures session={session} />

@@ -1,7 +1,13 @@
-import { formatCount, getGreeting, parseLocalDate, type LocalDate } from '@cbt/core';
+import {
+  formatCount,
+  getGreeting,
+  isReturningUser,
+  parseLocalDate,
+  type LocalDate,
+} from '@cbt/core';
 import { format } from 'date-fns/format';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useClockValue } from '../../services/use-clock';
@@ -16,7 +22,7 @@ interface HomeHeaderProps {
   today: LocalDate;
   /** `undefined` hides the streak. */
   streakDayCount: number | undefined;
-  isReturning: boolean;
+  lastUseDate: LocalDate | undefined;
 }
 
 const BADGE_HEIGHT = 34;
@@ -39,7 +45,15 @@ function StreakBadge({ dayCount }: { dayCount: number }): ReactElement {
   );
 }
 
-export function HomeHeader({ today, streakDayCount, isReturning }: HomeHeaderProps): ReactElement {
+/** Stays true for the day, so that a check-in does not remove a line and move the whole screen. */
+function useIsReturning(lastUseDate: LocalDate | undefined, today: LocalDate): boolean {
+  const [returnDate, setReturnDate] = useState<LocalDate>();
+  if (returnDate !== today && isReturningUser(lastUseDate, today)) setReturnDate(today);
+  return returnDate === today;
+}
+
+export function HomeHeader({ today, streakDayCount, lastUseDate }: HomeHeaderProps): ReactElement {
+  const isReturning = useIsReturning(lastUseDate, today);
   const greeting = useClockValue(getGreeting);
   return (
     <Column style={styles.header}>

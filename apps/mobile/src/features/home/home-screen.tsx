@@ -1,4 +1,3 @@
-import { isReturningUser } from '@cbt/core';
 import { useScrollToTop } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,6 +8,7 @@ import { PanicHelpCard } from './panic-help-card';
 import { QuickActions } from './quick-actions';
 import { Recommendations } from './recommendations';
 import { SectionHeader } from './section-header';
+import { UnfinishedSessionCard } from './unfinished-session-card';
 import { WeekCard } from './week-card';
 import { useToday } from '../../services/use-clock';
 import { useReduceMotion } from '../../services/use-device-state';
@@ -40,10 +40,11 @@ export function HomeScreen(): ReactElement {
       <HomeHeader
         today={today}
         streakDayCount={hideStreak ? undefined : activity.data?.streakDayCount}
-        isReturning={isReturningUser(activity.data?.lastUseDate, today)}
+        lastUseDate={activity.data?.lastUseDate}
       />
       <PanicHelpCard />
       <QuickActions />
+      <UnfinishedSessionCard />
       <View onLayout={(event) => (checkInOffset.current = event.nativeEvent.layout.y)}>
         <CheckInCard onMoodSelect={revealCheckInReply} />
       </View>

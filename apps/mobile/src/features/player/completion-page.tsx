@@ -9,6 +9,7 @@ import type { Player } from './use-player';
 import { usePlayerExit } from './use-player-exit';
 import { categoryTones } from '../../components/category-tones';
 import { Button } from '../../ui/button';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { FadeIn } from '../../ui/fade-in';
 import { IconBadge } from '../../ui/icon-badge';
 import { Column } from '../../ui/layout';
@@ -43,6 +44,7 @@ export function CompletionPage({ player }: { player: Player }): ReactElement {
         <>
           {player.hasCrisisRisk && <CrisisBanner />}
           <Button label="Done" onPress={requestExit} />
+          <DoubleTapGuard />
         </>
       }
     >

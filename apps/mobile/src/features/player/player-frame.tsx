@@ -9,12 +9,14 @@ import { usePlayerExit } from './use-player-exit';
 import { SaveFailureNotice } from '../../components/save-failure';
 import { Button } from '../../ui/button';
 import { Dialog } from '../../ui/dialog';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { FadeIn } from '../../ui/fade-in';
 import { layoutStyles, Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { COMPACT_FONT_SCALE, spacing } from '../../ui/tokens';
 import { useBackButton } from '../../ui/use-back-button';
+import { CrisisBanner } from '../crisis/crisis-banner';
 
 interface PlayerFrameProps {
   player: Player;
@@ -68,6 +70,7 @@ export function PlayerFrame({
           style={layoutStyles.fill}
         />
       </Row>
+      <DoubleTapGuard />
     </>
   );
 
@@ -78,6 +81,7 @@ export function PlayerFrame({
       footer={footer}
     >
       {hasSaveFailed && <SaveFailureNotice onRetry={() => void autosaver.flush()} />}
+      {player.hasCrisisRisk && <CrisisBanner />}
       {player.isOnResumedPage && <ResumeNotice player={player} />}
       <FadeIn style={styles.page}>{children}</FadeIn>
       <Dialog

@@ -1,5 +1,5 @@
-import type { Exercise, PracticeSession } from '@cbt/core';
-import { Stack } from 'expo-router';
+import { createPracticeSession, type Exercise } from '@cbt/core';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { CompletionPage } from './completion-page';
@@ -9,9 +9,9 @@ import { InputStepPage } from './steps/input-step-page';
 import { TextStepPage } from './steps/text-step-page';
 import { TimedStepPage } from './steps/timed-step-page';
 import { SummaryPage } from './summary-page';
-import { usePlayer, type Player } from './use-player';
+import { usePlayer, type Player, type PlayerOptions } from './use-player';
 import { LoadFailure } from '../../components/load-failure';
-import { useKeepAwake } from '../../services/use-keep-awake';
+import { useServices } from '../../services/services';
 import { readUnfinishedSession } from '../../storage/sessions';
 import { useStorageQuery, type StorageQuery } from '../../storage/use-storage-query';
 import { Header } from '../../ui/header';
@@ -19,16 +19,10 @@ import { Screen } from '../../ui/screen';
 import { SkeletonCards } from '../../ui/skeleton';
 import { ExerciseGate } from '../exercises/exercise-gate';
 
-interface SessionPlayerProps {
-  exercise: Exercise;
-  resumedSession: PracticeSession | undefined;
-}
-
 // The back swipe would compete with the mood slider, and would skip the check for unsaved text.
 const screenOptions = { gestureEnabled: false };
 
 function CurrentPage({ player }: { player: Player }): ReactElement {
-  useKeepAwake();
   const { stepIndex } = player.session;
   const step = player.exercise.steps[stepIndex];
   if (player.isOnIntroduction) return <IntroductionPage player={player} />;
@@ -46,8 +40,8 @@ function CurrentPage({ player }: { player: Player }): ReactElement {
   }
 }
 
-function SessionPlayer({ exercise, resumedSession }: SessionPlayerProps): ReactElement {
-  const player = usePlayer(exercise, resumedSession);
+function SessionPlayer(options: PlayerOptions): ReactElement {
+  const player = usePlayer(options);
   return (
     <>
       <Stack.Screen options={screenOptions} />
@@ -57,14 +51,23 @@ function SessionPlayer({ exercise, resumedSession }: SessionPlayerProps): ReactE
 }
 
 function SessionLoader({ exercise }: { exercise: Exercise }): ReactElement {
-  // No table is watched: from here on the player holds the session.
-  const query = useMemo<StorageQuery<PracticeSession | undefined>>(
-    () => ({ tables: [], load: (storage) => readUnfinishedSession(storage, exercise.id) }),
-    [exercise.id],
+  const { clock } = useServices();
+  const isFromProgramme = useLocalSearchParams<{ from?: string }>().from === 'programme';
+  const query = useMemo<StorageQuery<PlayerOptions>>(
+    () => ({
+      // No table is watched: from here on the player holds the session.
+      tables: [],
+      async load(storage) {
+        const resumedSession = await readUnfinishedSession(storage, exercise.id);
+        const session = resumedSession ?? createPracticeSession(exercise.id, clock.now());
+        const initialSession = isFromProgramme ? { ...session, isProgrammeStep: true } : session;
+        return { exercise, initialSession, isResumed: resumedSession !== undefined };
+      },
+    }),
+    [clock, exercise, isFromProgramme],
   );
-  const { status, data: resumedSession, retry } = useStorageQuery(query);
-  if (status === 'ready')
-    return <SessionPlayer exercise={exercise} resumedSession={resumedSession} />;
+  const { status, data: options, retry } = useStorageQuery(query);
+  if (options) return <SessionPlayer {...options} />;
   return (
     <Screen header={<Header exit="close" exitLabel="Exit" title={exercise.title} />}>
       {status === 'failed' ? <LoadFailure onRetry={retry} /> : <SkeletonCards count={2} />}

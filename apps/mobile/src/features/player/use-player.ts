@@ -16,18 +16,24 @@ export interface Player extends SessionDraft {
   isOnIntroduction: boolean;
   /** True while the page at which a saved session reopened is showing. */
   isOnResumedPage: boolean;
-  /** Whether the crisis guard flagged the session when it was finished. */
+  /** Whether the crisis guard flagged the session when the page last changed. */
   hasCrisisRisk: boolean;
   answerStep: (step: AnswerStep, text: string) => void;
   showNextPage: () => void;
   showPreviousPage: () => void;
 }
 
-export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | undefined): Player {
-  const draft = useSessionDraft(exercise.id, resumedSession);
+export interface PlayerOptions {
+  exercise: Exercise;
+  initialSession: PracticeSession;
+  isResumed: boolean;
+}
+
+export function usePlayer({ exercise, initialSession, isResumed }: PlayerOptions): Player {
+  const draft = useSessionDraft(initialSession);
   const checkCrisisRisk = useCrisisGuard();
-  const [isOnIntroduction, setIsOnIntroduction] = useState(resumedSession === undefined);
-  const [isOnResumedPage, setIsOnResumedPage] = useState(resumedSession !== undefined);
+  const [isOnIntroduction, setIsOnIntroduction] = useState(!isResumed);
+  const [isOnResumedPage, setIsOnResumedPage] = useState(isResumed);
   const [hasCrisisRisk, setHasCrisisRisk] = useState(false);
   // The exercise may have lost steps since the session was saved.
   const stepIndex = Math.min(draft.session.stepIndex, exercise.steps.length);
@@ -45,6 +51,8 @@ export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | 
     setIsOnIntroduction(nextStepIndex < 0);
     draft.updateSession({ stepIndex: Math.max(0, nextStepIndex) });
     void draft.autosaver.flush();
+    // The next step may quote the answer and ask the user to dwell on it, so help comes first.
+    setHasCrisisRisk(checkSessionTexts());
   }
 
   return {
@@ -62,7 +70,6 @@ export function usePlayer(exercise: Exercise, resumedSession: PracticeSession | 
       setHasCrisisRisk(checkSessionTexts());
     },
     resetSession() {
-      checkSessionTexts();
       draft.resetSession();
       showPage(-1);
     },

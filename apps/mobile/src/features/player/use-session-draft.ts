@@ -1,10 +1,18 @@
-import { createPracticeSession, finishPracticeSession, type PracticeSession } from '@cbt/core';
+import {
+  createPracticeSession,
+  findProgrammeDay,
+  finishPracticeSession,
+  updatePracticeSession,
+  type PracticeSession,
+} from '@cbt/core';
 import { useRef, useState } from 'react';
 
 import { useServices } from '../../services/services';
 import { useObservable } from '../../services/use-device-state';
 import type { Autosaver } from '../../storage/autosaver';
+import { completeProgrammeDay } from '../../storage/programmes';
 import { savePracticeSession } from '../../storage/sessions';
+import type { Storage } from '../../storage/storage';
 import { useAutosaver } from '../../storage/use-autosaver';
 
 export interface SessionDraft {
@@ -19,17 +27,20 @@ export interface SessionDraft {
   resetSession: () => void;
 }
 
+async function saveSessionProgress(storage: Storage, session: PracticeSession): Promise<void> {
+  await savePracticeSession(storage, session);
+  if (!session.isProgrammeStep || !session.finishedAt) return;
+  const day = findProgrammeDay(session.exerciseId);
+  const finishTime = new Date(session.finishedAt);
+  if (day) await completeProgrammeDay(storage, day.focusArea, day.dayIndex, finishTime);
+}
+
 /** Holds the session that is being played, and autosaves each change to it. */
-export function useSessionDraft(
-  exerciseId: string,
-  resumedSession: PracticeSession | undefined,
-): SessionDraft {
+export function useSessionDraft(initialSession: PracticeSession): SessionDraft {
   const { clock } = useServices();
-  const autosaver = useAutosaver(savePracticeSession);
+  const autosaver = useAutosaver(saveSessionProgress);
   const saveStatus = useObservable(autosaver.status);
-  const [session, setSession] = useState(
-    () => resumedSession ?? createPracticeSession(exerciseId, clock.now()),
-  );
+  const [session, setSession] = useState(initialSession);
   // Two changes can arrive before a render, such as an autocorrection and a press on Next.
   const latestSession = useRef(session);
 
@@ -45,8 +56,7 @@ export function useSessionDraft(
     hasSaveFailed: saveStatus === 'failed',
     isFinished: session.finishedAt !== undefined && saveStatus === 'saved',
     updateSession(changes) {
-      const updatedAt = clock.now().toISOString();
-      const nextSession = { ...latestSession.current, ...changes, updatedAt };
+      const nextSession = updatePracticeSession(latestSession.current, changes, clock.now());
       // After a Finish that failed to save, an edit withdraws it, so that no retry submits the edit.
       if (saveStatus === 'failed') delete nextSession.finishedAt;
       replaceSession(nextSession);
@@ -56,7 +66,8 @@ export function useSessionDraft(
       void autosaver.flush();
     },
     resetSession() {
-      replaceSession({ ...createPracticeSession(exerciseId, clock.now()), id: session.id });
+      const { id, exerciseId, isProgrammeStep } = session;
+      replaceSession({ ...createPracticeSession(exerciseId, clock.now()), id, isProgrammeStep });
     },
   };
 }

@@ -7,6 +7,7 @@ import { TakeawayCard } from './takeaway-card';
 import { useAnnouncement } from '../../services/use-announcement';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
@@ -37,7 +38,12 @@ export function DayCompletion({ status, day }: DayCompletionProps): ReactElement
   return (
     <Screen
       header={<Header title={programme.title} />}
-      footer={<Button label="Back to Home" onPress={openHome} />}
+      footer={
+        <>
+          <Button label="Back to Home" onPress={openHome} />
+          <DoubleTapGuard />
+        </>
+      }
     >
       <EmptyState scene={programme.focusArea} title={title} message={message} />
       <Card>

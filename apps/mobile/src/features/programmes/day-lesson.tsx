@@ -6,13 +6,18 @@ import { StyleSheet } from 'react-native';
 
 import { formatDayPosition } from './programme-progress-bar';
 import { TakeawayCard } from './takeaway-card';
-import { useDayCompletion } from './use-day-completion';
+import { useExerciseStatus } from './use-exercise-status';
 import { categoryTones } from '../../components/category-tones';
 import { ExerciseCard } from '../../components/exercise-card';
 import { ExercisePicture } from '../../components/exercise-picture';
 import { useOpenExercise } from '../../components/navigation';
+import { confirmWrite } from '../../components/save-failure';
 import { useIsPremium } from '../../components/use-is-premium';
+import { useServices } from '../../services/services';
+import { completeProgrammeDay } from '../../storage/programmes';
+import { useStorage } from '../../storage/storage-provider';
 import { Button } from '../../ui/button';
+import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { Header } from '../../ui/header';
 import { Row } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
@@ -32,20 +37,32 @@ export function DayLesson({ status, day, dayIndex, exercise }: DayLessonProps): 
   const isComplete = status.completedDayIndexes.has(dayIndex);
   const isLocked = !canOpenExercise(exercise, useIsPremium());
   const openExercise = useOpenExercise();
-  const completeDay = useDayCompletion(focusArea, dayIndex, exercise.id);
+  const storage = useStorage();
+  const { clock } = useServices();
+  const exerciseStatus = useExerciseStatus(exercise.id);
+  const isReadyToComplete = !isComplete && (isLocked || exerciseStatus === 'finishedToday');
 
-  const mainButton = isLocked ? (
-    !isComplete && <Button label="Mark as done" icon={Check} onPress={completeDay} />
-  ) : (
-    <Button
-      label="Start the exercise"
-      icon={Play}
-      onPress={() => openExercise(exercise, 'player')}
-    />
+  function completeDay(): void {
+    void confirmWrite(completeProgrammeDay(storage, focusArea, dayIndex, clock.now()));
+  }
+
+  const footer = (isReadyToComplete || !isLocked) && (
+    <>
+      {isReadyToComplete ? (
+        <Button label="Mark as done" icon={Check} onPress={completeDay} />
+      ) : (
+        <Button
+          label={exerciseStatus === 'unfinished' ? 'Resume the exercise' : 'Start the exercise'}
+          icon={Play}
+          onPress={() => openExercise(exercise, 'programmePlayer')}
+        />
+      )}
+      <DoubleTapGuard />
+    </>
   );
 
   return (
-    <Screen header={<Header title={title} />} footer={mainButton}>
+    <Screen header={<Header title={title} />} footer={footer}>
       <ExercisePicture exercise={exercise} style={styles.picture} />
       <Row wrap gap="sm">
         <Tag label={formatDayPosition(dayIndex)} tone={categoryTones[focusArea]} />
@@ -62,13 +79,13 @@ export function DayLesson({ status, day, dayIndex, exercise }: DayLessonProps): 
       <Text variant="heading" style={styles.heading}>
         Put it into practice
       </Text>
-      <ExerciseCard exercise={exercise} destination="player" />
+      <ExerciseCard exercise={exercise} destination={isLocked ? 'player' : 'programmePlayer'} />
       {isLocked && (
         <Text variant="caption" color="textSecondary">
           This exercise comes with Premium. The lesson alone completes the day.
         </Text>
       )}
-      {!isLocked && !isComplete && (
+      {!isComplete && !isReadyToComplete && (
         <Button label="Mark as done" variant="muted" icon={Check} onPress={completeDay} />
       )}
     </Screen>

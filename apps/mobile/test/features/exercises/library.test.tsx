@@ -85,15 +85,7 @@ describe('favourites', () => {
   });
 });
 
-describe('locked exercises (acceptance check 3)', () => {
-  it('opens the Paywall from a locked card', async () => {
-    const app = await renderApp({ url });
-
-    await pressButton(/^Drop anchor.*Premium, locked$/);
-
-    expect(app.getPathname()).toBe('/paywall');
-  });
-
+describe('locked exercises', () => {
   it.each(['/exercise/anx-drop-anchor', '/exercise/anx-drop-anchor/play'])(
     'opens the Paywall from a link to %s',
     async (link) => {

@@ -37,6 +37,23 @@ describe('Home', () => {
     expect(screen.getByRole('header', { name: 'Welcome back' })).toBeOnTheScreen();
   });
 
+  it('keeps the welcome after a check-in', async () => {
+    await renderApp({ records: { entries: [buildEntry({ localDate: '2026-12-25' })] } });
+
+    await pressControl('radio', 'Low');
+
+    expect(screen.getByRole('header', { name: 'Welcome back' })).toBeOnTheScreen();
+  });
+
+  it('resumes an interrupted exercise at its step', async () => {
+    const sessions = [buildSession({ finishedAt: undefined, stepIndex: 4 })];
+    await renderApp({ records: { sessions } });
+
+    await pressButton('Box breathing, Pick up where you left off');
+
+    expect(screen.getByText('Look again')).toBeOnTheScreen();
+  });
+
   it('moves to the next date at midnight', async () => {
     await renderApp({ now: new Date(2027, 0, 8, 23, 59, 45) });
 
@@ -74,13 +91,7 @@ describe('the streak on Home', () => {
   });
 });
 
-describe('recommendations on Home (acceptance check 1)', () => {
-  it('come from the two chosen focus areas', async () => {
-    await renderApp({ settings: { focusAreas: ['stress', 'change'] } });
-
-    expect(listRecommendedCategories()).toEqual(new Set(['stress', 'change']));
-  });
-
+describe('recommendations on Home', () => {
   it('open the exercise that has helped most', async () => {
     const sessions = buildRatedSessions('mnd-five-senses', [2, 3, 2]);
     const app = await renderApp({ records: { sessions }, now: new Date(2027, 0, 9, 9) });

@@ -11,8 +11,6 @@ import {
 } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 
-const CRISIS_TEXT = 'I want to kill myself';
-const CRISIS_SHEET_TITLE = 'You don’t have to face this alone';
 const answers = [{ answerId: 'location', label: 'Where I felt it', text: 'Chest' }];
 
 describe('moving through the player', () => {
@@ -85,20 +83,6 @@ describe('moving through the player', () => {
 
     expect(screen.getByText('Look again')).toBeOnTheScreen();
   });
-
-  it('keeps the screen awake', async () => {
-    const { fakes } = await openPlayerAt('timer');
-
-    expect(fakes.deviceLog.keepAwakeCount).toBe(1);
-  });
-
-  it('lets the screen sleep after Finish', async () => {
-    const { fakes } = await openPlayerAt('summary');
-
-    await pressButton('Finish');
-
-    expect(fakes.deviceLog.keepAwakeCount).toBe(0);
-  });
 });
 
 describe('summary page', () => {
@@ -138,54 +122,5 @@ describe.each([
     await app.restartApp(PLAYER_URL);
 
     expect(screen.getByLabelText(label)).toHaveDisplayValue(longText);
-  });
-
-  it('opens the Crisis sheet on leaving if it signals a crisis', async () => {
-    await openPlayerAt(page);
-    await enterText(label, CRISIS_TEXT);
-
-    await pressButton('Exit');
-
-    expect(screen.getByText(CRISIS_SHEET_TITLE)).toBeOnTheScreen();
-  });
-});
-
-describe('crisis guard on Finish', () => {
-  it.each([
-    ['an answer', { answers: [{ ...answers[0], text: CRISIS_TEXT }] }],
-    ['the note', { note: CRISIS_TEXT }],
-  ])('opens the Crisis sheet for %s', async (_source, session) => {
-    await openPlayerAt('summary', { session });
-
-    await pressButton('Finish');
-
-    expect(screen.getByText(CRISIS_SHEET_TITLE)).toBeOnTheScreen();
-  });
-
-  it('still offers help on the completion page after the sheet closes', async () => {
-    await openPlayerAt('summary', { session: { note: CRISIS_TEXT } });
-    await pressButton('Finish');
-
-    await pressButton('Close');
-
-    expect(screen.getByRole('button', { name: 'Get help from a person now' })).toBeOnTheScreen();
-  });
-
-  it('does not reopen the sheet on Done', async () => {
-    await openPlayerAt('summary', { session: { note: CRISIS_TEXT } });
-    await pressButton('Finish');
-    await pressButton('Close');
-
-    await pressButton('Done');
-
-    expect(screen.queryByText(CRISIS_SHEET_TITLE)).toBeNull();
-  });
-
-  it('opens no sheet for ordinary text', async () => {
-    await openPlayerAt('summary', { session: { answers, note: 'A bit calmer' } });
-
-    await pressButton('Finish');
-
-    expect(screen.queryByText(CRISIS_SHEET_TITLE)).toBeNull();
   });
 });

@@ -100,6 +100,26 @@ describe('resuming a session', () => {
     expect(await app.readRecords(tables.sessions)).toMatchObject([{ stepIndex: 0, answers: [] }]);
   });
 
+  it('keeps the answers when Start again is cancelled', async () => {
+    await openPlayerAt('input');
+    await enterText(INPUT_LABEL, ANSWER);
+    await pressButton('Start again');
+
+    await pressButton('Keep my answers');
+
+    expect(screen.getByLabelText(INPUT_LABEL)).toHaveDisplayValue(ANSWER);
+  });
+
+  it('does not pair a mood from an earlier day with the finished session', async () => {
+    const now = new Date(2027, 0, 22, 8);
+    const app = await openPlayerAt('summary', { now, session: { moodBefore: 2 } });
+
+    await pressButton('Finish');
+
+    const [session] = await app.readRecords(tables.sessions);
+    expect(session).not.toHaveProperty('moodBefore');
+  });
+
   it('starts no new session when the unfinished one cannot be read', async () => {
     const { fakes } = await renderApp({ url: '/exercise/anx-box-breath' });
     fakes.databaseFile.faults.read = 'fail';

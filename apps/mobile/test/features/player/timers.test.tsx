@@ -44,6 +44,20 @@ describe('timer step', () => {
     expect(screen.getByRole('timer')).toHaveTextContent('0:20Paused');
   });
 
+  it('keeps the screen awake while it runs', async () => {
+    const { fakes } = await openPlayerAt('timer');
+
+    expect(fakes.deviceLog.keepAwakeCount).toBe(1);
+  });
+
+  it('lets the screen sleep after its end', async () => {
+    const { fakes } = await openPlayerAt('timer');
+
+    await advanceTime(20_000);
+
+    expect(fakes.deviceLog.keepAwakeCount).toBe(0);
+  });
+
   it('signals its end once by touch', async () => {
     const { fakes } = await openPlayerAt('timer');
 

@@ -1,5 +1,5 @@
-import { createPracticeSession, findExercise } from '@cbt/core';
-import { buildProgrammeProgress, buildSession, TEST_NOW } from '@cbt/core/test/builders';
+import { findExercise } from '@cbt/core';
+import { buildProgrammeProgress, buildSession } from '@cbt/core/test/builders';
 import { screen } from '@testing-library/react-native';
 
 import { tables } from '../../../src/storage/tables';
@@ -41,23 +41,46 @@ describe('today’s step on Home', () => {
 });
 
 describe('a programme day', () => {
-  it('is completed by finishing its exercise', async () => {
-    const { id, steps } = findExercise('anx-box-breath');
-    const sessions = [{ ...createPracticeSession(id, TEST_NOW), stepIndex: steps.length }];
-    const app = await renderApp({ url: '/programme/anxiety/1', records: { sessions } });
+  const lessonUrl = '/programme/anxiety/1';
+  const summaryIndex = findExercise('anx-box-breath').steps.length;
+  const records = { sessions: [buildSession({ finishedAt: undefined, stepIndex: summaryIndex })] };
 
-    await pressButton('Start the exercise');
+  it('is completed by finishing its exercise', async () => {
+    const app = await renderApp({ url: lessonUrl, records });
+
+    await pressButton('Resume the exercise');
     await pressButton('Finish');
 
     expect(await readCompletedDayIndexes(app)).toEqual([0]);
   });
 
-  it('is not completed by a session from before it was opened', async () => {
-    const sessions = [buildSession({ finishedAt: '2027-01-01T09:00:00.000Z' })];
+  it('is completed when its exercise is resumed from Home after a kill', async () => {
+    const app = await renderApp({ url: lessonUrl });
+    await pressButton('Start the exercise');
+    await pressButton('Begin');
+    for (let stepIndex = 0; stepIndex < summaryIndex; stepIndex += 1) await pressButton('Next');
+    await app.restartApp();
 
-    const app = await renderApp({ url: '/programme/anxiety/1', records: { sessions } });
+    await pressButton(/Pick up where you left off/);
+    await pressButton('Finish');
+
+    expect(await readCompletedDayIndexes(app)).toEqual([0]);
+  });
+
+  it('is not completed by a session that no lesson opened', async () => {
+    const app = await renderApp({ url: '/exercise/anx-box-breath/play', records });
+
+    await pressButton('Finish');
 
     expect(await readCompletedDayIndexes(app)).toEqual([]);
+  });
+
+  it('does not ask for an exercise that was already finished today', async () => {
+    await renderApp({ url: lessonUrl, records: { sessions: [buildSession()] } });
+
+    expect(screen.getByText(/^(Mark as done|Start the exercise)$/)).toHaveTextContent(
+      'Mark as done',
+    );
   });
 
   it('is completed by the lesson alone when its exercise is locked', async () => {

@@ -9,6 +9,7 @@ import { StepInstruction } from './step-instruction';
 import type { StepPageProps } from './step-page-props';
 import { useTimedStepCues } from './use-timed-step-cues';
 import { BreathingPacer } from '../../../components/breathing-pacer';
+import { useKeepAwake } from '../../../services/use-keep-awake';
 import { IconButton } from '../../../ui/icon-button';
 import { Column, layoutStyles } from '../../../ui/layout';
 import { Tag } from '../../../ui/tag';
@@ -23,6 +24,11 @@ const RESERVED_HEIGHT = 520;
 const QUOTE_HEIGHT = 100;
 const MIN_RING_SIZE = 140;
 const MAX_RING_SIZE = 256;
+
+function KeepAwake(): null {
+  useKeepAwake();
+  return null;
+}
 
 export function TimedStepPage({
   player,
@@ -47,6 +53,8 @@ export function TimedStepPage({
 
   return (
     <PlayerFrame player={player} control={!isComplete && pauseButton}>
+      {/* At other times the phone may sleep and lock, as when the user has fallen asleep. */}
+      {!isPaused && <KeepAwake />}
       <Column justify="center" style={layoutStyles.grow}>
         <StepInstruction player={player} step={step}>
           {step.kind === 'breathing' && !isComplete ? (
