@@ -1,13 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { LoadFailure } from './load-failure';
+import { QueryFallback } from './query-fallback';
 import type { Selection } from '../storage/record-sql';
 import type { Table } from '../storage/tables';
 import { usePagedRecordIds } from '../storage/use-records';
 import { layoutStyles } from '../ui/layout';
-import { SkeletonCards } from '../ui/skeleton';
 import { CARD_GAP, SCREEN_MARGIN } from '../ui/tokens';
 
 interface RecordListProps {
@@ -15,7 +14,7 @@ interface RecordListProps {
   /** Must keep its identity between renders. */
   selection: Selection;
   renderRecord: (recordId: string) => ReactElement;
-  emptyState: ReactElement;
+  emptyState: ComponentProps<typeof QueryFallback>['emptyState'];
 }
 
 /** A paged list of cards for a `FixedScreen`, with its loading, failed and empty states. */
@@ -30,9 +29,7 @@ export function RecordList({
   if (!recordIds?.length) {
     return (
       <ScrollView tabIndex={0} contentContainerStyle={[styles.content, layoutStyles.grow]}>
-        {status === 'loading' && <SkeletonCards />}
-        {status === 'failed' && <LoadFailure onRetry={retry} />}
-        {status === 'ready' && emptyState}
+        <QueryFallback status={status} onRetry={retry} emptyState={emptyState} />
       </ScrollView>
     );
   }

@@ -1,4 +1,4 @@
-import { MIN_MOOD_PAIR_COUNT, type MoodChange, type PracticeSession } from '@cbt/core';
+import { MIN_SAMPLE_SIZE, type MoodChange, type PracticeSession } from '@cbt/core';
 
 import { selectById, type Selection } from './record-sql';
 import type { Storage } from './storage';
@@ -8,7 +8,7 @@ export type SessionStatus = 'started' | 'finished';
 
 export interface ExerciseActivity {
   finishedCount: number;
-  /** `undefined` until `MIN_MOOD_PAIR_COUNT` sessions have both ratings. */
+  /** `undefined` until `MIN_SAMPLE_SIZE` sessions have both ratings. */
   moodChange: MoodChange | undefined;
   /** The latest finished sessions, which are in the store. */
   recentSessionIds: string[];
@@ -74,7 +74,7 @@ export async function loadExerciseActivity(
   const { finishedCount = 0, pairCount = 0, average = 0 } = totals ?? {};
   return {
     finishedCount,
-    moodChange: pairCount >= MIN_MOOD_PAIR_COUNT ? { average, pairCount } : undefined,
+    moodChange: pairCount >= MIN_SAMPLE_SIZE ? { average, pairCount } : undefined,
     recentSessionIds: recentSessions.ids,
     unfinishedSession,
   };

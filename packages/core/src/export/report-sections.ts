@@ -12,7 +12,12 @@ import {
   type EntryTextField,
   type JournalEntry,
 } from '../journal';
-import { listSessionTexts, PANIC_HELP_ID, type PracticeSession } from '../practice';
+import {
+  getSessionTitle,
+  listSessionTexts,
+  PANIC_HELP_ID,
+  type PracticeSession,
+} from '../practice';
 
 /** A labelled piece of unescaped text. Every export format is built from these. */
 export interface Section {
@@ -106,8 +111,7 @@ export function describeSession(session: PracticeSession): SessionDescription {
   return {
     ...ratings,
     date: format(parseLocalDate(session.localDate), 'EEE d MMM yyyy'),
-    title:
-      exerciseId === PANIC_HELP_ID ? 'Panic help' : (findExercise(exerciseId)?.title ?? 'Exercise'),
+    title: getSessionTitle(session),
     sections: listSessionTexts(session),
   };
 }

@@ -1,9 +1,6 @@
 import type { PracticeSession } from './practice-session';
 
-/** The mood change of one exercise is not shown from fewer pairs of ratings than this. */
-export const MIN_MOOD_PAIR_COUNT = 3;
-
-export type MoodRatings = Pick<PracticeSession, 'moodBefore' | 'moodAfter'>;
+type MoodRatings = Pick<PracticeSession, 'moodBefore' | 'moodAfter'>;
 
 export interface MoodChange {
   average: number;

@@ -15,7 +15,6 @@ import { newestCheckInsSelection } from '../../storage/check-ins';
 import { tables } from '../../storage/tables';
 import { useLoadedRecord } from '../../storage/use-records';
 import { TouchableCard } from '../../ui/card';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Column, Row } from '../../ui/layout';
 import { FixedScreen } from '../../ui/screen';
@@ -58,14 +57,12 @@ export function CheckInHistoryScreen(): ReactElement {
         renderRecord={(id) => (
           <CheckInRow checkInId={id} today={today} onPress={setEditedCheckIn} />
         )}
-        emptyState={
-          <EmptyState
-            scene="progress"
-            title="No check-ins yet"
-            message="Tap a face on Home to record how a day feels."
-            action={{ label: 'Check in now', onPress: openHome }}
-          />
-        }
+        emptyState={{
+          scene: 'progress',
+          title: 'No check-ins yet',
+          message: 'Tap a face on Home to record how a day feels.',
+          action: { label: 'Check in now', onPress: openHome },
+        }}
       />
       {editedCheckIn && (
         <CheckInSheet checkIn={editedCheckIn} onClose={() => setEditedCheckIn(undefined)} />

@@ -8,7 +8,6 @@ import { useOpenExercise } from '../../components/navigation';
 import { RecordList } from '../../components/record-list';
 import { selectExerciseSessions } from '../../storage/sessions';
 import { tables } from '../../storage/tables';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { FixedScreen } from '../../ui/screen';
 import { SessionCard } from '../history/session-card';
@@ -26,14 +25,12 @@ export function ExerciseHistoryScreen(): ReactElement {
         table={tables.sessions}
         selection={selection}
         renderRecord={(sessionId) => <SessionCard sessionId={sessionId} variant="answers" />}
-        emptyState={
-          <EmptyState
-            scene={exercise.category}
-            title="No sessions yet"
-            message="When you finish this exercise, your answers and notes will be kept here."
-            action={{ label: 'Start', icon: Play, onPress: () => openExercise(exercise, 'player') }}
-          />
-        }
+        emptyState={{
+          scene: exercise.category,
+          title: 'No sessions yet',
+          message: 'When you finish this exercise, your answers and notes will be kept here.',
+          action: { label: 'Start', icon: Play, onPress: () => openExercise(exercise, 'player') },
+        }}
       />
     </FixedScreen>
   );

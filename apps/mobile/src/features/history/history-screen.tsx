@@ -5,7 +5,6 @@ import { SessionCard } from './session-card';
 import { RecordList } from '../../components/record-list';
 import { selectSessions, type SessionStatus } from '../../storage/sessions';
 import { tables } from '../../storage/tables';
-import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { FixedScreen } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
@@ -43,13 +42,11 @@ export function HistoryScreen(): ReactElement {
         table={tables.sessions}
         selection={selection}
         renderRecord={(id) => <SessionCard sessionId={id} variant="subject" />}
-        emptyState={
-          <EmptyState
-            scene="progress"
-            action={{ label: 'Find an exercise', onPress: () => router.dismissTo('/exercises') }}
-            {...emptyTexts[status]}
-          />
-        }
+        emptyState={{
+          scene: 'progress',
+          action: { label: 'Find an exercise', onPress: () => router.dismissTo('/exercises') },
+          ...emptyTexts[status],
+        }}
       />
     </FixedScreen>
   );
