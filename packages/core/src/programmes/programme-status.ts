@@ -30,19 +30,32 @@ export function getProgrammeStatus(
   };
 }
 
+function hasStepToday({ nextDay, hasCompletedDayToday }: ProgrammeStatus): boolean {
+  return nextDay !== undefined || hasCompletedDayToday;
+}
+
 /**
- * Selects the programme for Home: the most recently used one, or else one to start, preferring
- * `focusAreas`. A finished programme is selected only on the day on which it was finished.
+ * Lists the most recently used programmes first, then those of `focusAreas`, then the rest. A
+ * finished programme moves to the end on the next day.
  */
+export function listProgrammeStatuses(
+  focusAreas: readonly FocusArea[],
+  progressRecords: readonly ProgrammeProgress[],
+  today: LocalDate,
+): ProgrammeStatus[] {
+  const startedAreas = [...progressRecords]
+    .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt))
+    .map(({ id }) => id);
+  const orderedAreas = [...new Set([...startedAreas, ...focusAreas, ...allFocusAreas])];
+  const statuses = orderedAreas.map((area) => getProgrammeStatus(area, progressRecords, today));
+  return [...statuses.filter(hasStepToday), ...statuses.filter((status) => !hasStepToday(status))];
+}
+
+/** Selects the programme for Home. Returns `undefined` if all were finished before `today`. */
 export function selectCurrentProgramme(
   focusAreas: readonly FocusArea[],
   progressRecords: readonly ProgrammeProgress[],
   today: LocalDate,
 ): ProgrammeStatus | undefined {
-  const startedAreas = [...progressRecords]
-    .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt))
-    .map(({ id }) => id);
-  return [...startedAreas, ...focusAreas, ...allFocusAreas]
-    .map((focusArea) => getProgrammeStatus(focusArea, progressRecords, today))
-    .find(({ nextDay, hasCompletedDayToday }) => nextDay !== undefined || hasCompletedDayToday);
+  return listProgrammeStatuses(focusAreas, progressRecords, today).find(hasStepToday);
 }

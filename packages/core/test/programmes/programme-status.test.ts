@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
-import { addCompletedDay, focusAreas, getProgrammeStatus, selectCurrentProgramme } from '../../src';
+import {
+  addCompletedDay,
+  focusAreas,
+  getProgrammeStatus,
+  listProgrammeStatuses,
+  selectCurrentProgramme,
+} from '../../src';
 import { buildProgrammeProgress, TEST_NOW, TEST_TODAY } from '../builders';
 
 function selectArea(chosenAreas, progressRecords) {
@@ -26,6 +32,22 @@ describe('getProgrammeStatus', () => {
     const progress = addCompletedDay(buildProgrammeProgress('stress', 1), 4, TEST_NOW);
 
     expect(getProgrammeStatus('stress', [progress], TEST_TODAY).nextDay.dayIndex).toBe(1);
+  });
+});
+
+describe('listProgrammeStatuses', () => {
+  it('orders programmes as started, chosen, other and finished', () => {
+    const records = [buildProgrammeProgress('anxiety', 7), buildProgrammeProgress('change', 2)];
+
+    const statuses = listProgrammeStatuses(['mindfulness'], records, TEST_TODAY);
+
+    expect(statuses.map(({ programme }) => programme.focusArea)).toEqual([
+      'change',
+      'mindfulness',
+      'stress',
+      'motivation',
+      'anxiety',
+    ]);
   });
 });
 

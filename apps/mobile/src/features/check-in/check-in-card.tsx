@@ -12,7 +12,7 @@ import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { layoutStyles, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
-import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
+import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 
 export function CheckInCard({ onMoodSelect }: { onMoodSelect: () => void }): ReactElement {
   const today = useToday();
@@ -26,6 +26,7 @@ export function CheckInCard({ onMoodSelect }: { onMoodSelect: () => void }): Rea
         <Text
           variant="bodyStrong"
           accessibilityRole="header"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={[layoutStyles.shrink, styles.title]}
         >
           How are you today?

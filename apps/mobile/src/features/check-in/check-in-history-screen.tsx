@@ -60,7 +60,7 @@ export function CheckInHistoryScreen(): ReactElement {
         emptyState={{
           scene: 'progress',
           title: 'No check-ins yet',
-          message: 'Tap a face on Home to record how a day feels.',
+          message: 'Tap a face on Home to record your day.',
           action: { label: 'Check in now', onPress: openHome },
         }}
       />

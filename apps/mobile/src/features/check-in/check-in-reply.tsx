@@ -17,8 +17,8 @@ export function CheckInReply({ mood }: { mood: CheckInMood }): ReactElement {
   const { message, exerciseId, offersCrisisHelp } = checkInReplies[mood];
   const exercise = exerciseId === undefined ? undefined : findExercise(exerciseId);
   return (
-    <FadeIn style={[styles.reply, !offersCrisisHelp && styles.endsWithRow]}>
-      <Divider />
+    <FadeIn style={styles.reply}>
+      {offersCrisisHelp ? <CrisisBanner /> : <Divider />}
       {exercise ? (
         <ListRow
           leading={<ExercisePicture exercise={exercise} style={styles.picture} />}
@@ -35,13 +35,11 @@ export function CheckInReply({ mood }: { mood: CheckInMood }): ReactElement {
           onPress={() => router.navigate('/entry/new')}
         />
       )}
-      {offersCrisisHelp && <CrisisBanner />}
     </FadeIn>
   );
 }
 
 const styles = StyleSheet.create({
-  reply: { marginTop: spacing.md },
-  endsWithRow: { marginBottom: -spacing.md },
+  reply: { marginTop: spacing.md, marginBottom: -spacing.md },
   picture: { width: 52, height: 52, borderRadius: radii.picture },
 });

@@ -79,7 +79,7 @@ export function CheckInSheet({ checkIn, onClose }: CheckInSheetProps): ReactElem
       <Dialog
         isOpen={editor.pendingAction === 'remove'}
         isDestructive
-        title="Remove this check-in?"
+        title="Remove check-in?"
         message="Its note will be removed too. This can’t be undone."
         confirmLabel="Remove"
         onConfirm={() => void editor.removeCheckIn()}

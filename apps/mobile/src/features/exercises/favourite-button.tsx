@@ -16,7 +16,7 @@ export function FavouriteButton({ exerciseId }: { exerciseId: string }): ReactEl
     <IconButton
       icon={Heart}
       label={isFavourite ? 'Remove from favourites' : 'Add to favourites'}
-      variant="surface"
+      variant={isFavourite ? 'tonal' : 'surface'}
       haptic="selection"
       isFilled={isFavourite}
       onPress={() =>

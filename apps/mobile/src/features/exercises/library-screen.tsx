@@ -57,7 +57,7 @@ export function LibraryScreen(): ReactElement {
       <EmptyState
         scene="stress"
         title="Keep what helps close"
-        message="Open an exercise and tap the heart to find it here."
+        message="Open an exercise and tap the heart, and it will be waiting for you here."
         action={{ label: 'Browse exercises', onPress: () => setFilter('all') }}
       />
     );

@@ -71,7 +71,7 @@ export function HomeHeader({ today, streakDayCount, lastUseDate }: HomeHeaderPro
       <Text variant="title">{isReturning ? 'Welcome back' : greeting}</Text>
       {isReturning && (
         <Text color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          There’s nothing to catch up on.
+          Nothing to catch up on.
         </Text>
       )}
     </Column>

@@ -36,7 +36,7 @@ export function RecommendationCard({ exercise, isHelpful }: Recommendation): Rea
           <Tag label={HELPFUL_LABEL} icon={TrendingUp} tone="amber" />
         </View>
       )}
-      <Column justify="space-between" style={styles.caption}>
+      <Column style={styles.caption}>
         <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {exercise.title}
         </Text>
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     padding: spacing.sm,
   },
-  caption: { flexGrow: 1, gap: 2, padding: spacing.md },
+  caption: { gap: 2, padding: spacing.md },
 });

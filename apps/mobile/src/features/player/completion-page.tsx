@@ -1,4 +1,3 @@
-import type { PracticeSession } from '@cbt/core';
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -23,12 +22,11 @@ import { RatingFigures } from '../history/session-ratings';
 const RING_HEIGHT_RATIO = 0.28;
 const BADGE_SIZE = 52;
 
-function getClosingMessage({ moodBefore, moodAfter }: PracticeSession): string {
-  const isMoodNoBetter =
-    moodBefore !== undefined && moodAfter !== undefined && moodAfter <= moodBefore;
-  return isMoodNoBetter
-    ? 'Your session is saved. Practice doesn’t always lift your mood, and that doesn’t mean you did it wrong.'
-    : 'Your session is saved. There’s no hurry to get to the next thing.';
+function getClosingMessage({ session: { moodBefore, moodAfter }, hasCrisisRisk }: Player): string {
+  if (hasCrisisRisk) return 'What you wrote sounds hard to carry alone.';
+  if (moodBefore !== undefined && moodAfter !== undefined && moodAfter <= moodBefore)
+    return 'Practice doesn’t always lift your mood, and that doesn’t mean you did it wrong.';
+  return 'There’s no hurry to get to the next thing.';
 }
 
 export function CompletionPage({ player }: { player: Player }): ReactElement {
@@ -58,7 +56,7 @@ export function CompletionPage({ player }: { player: Player }): ReactElement {
         <Column gap="sm">
           <PageHeading align="center">You made time for this</PageHeading>
           <Text variant="lead" color="textSecondary" align="center">
-            {getClosingMessage(session)}
+            {`Your session is saved. ${getClosingMessage(player)}`}
           </Text>
         </Column>
         <RatingFigures session={session} />

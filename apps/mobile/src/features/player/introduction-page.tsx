@@ -19,7 +19,7 @@ export function IntroductionPage({ player }: { player: Player }): ReactElement {
       <Column gap="sm">
         <PageHeading>{exercise.title}</PageHeading>
         <Text variant="lead" color="textSecondary">
-          {`About ${formatCount(exercise.minutes, 'minute')}. Skip any step you like, or leave and come back later.`}
+          {`About ${formatCount(exercise.minutes, 'minute')}. Skip any step, or stop and come back later.`}
         </Text>
       </Column>
       <MoodRating

@@ -88,7 +88,7 @@ export function PlayerFrame({
         isOpen={isConfirming}
         isDestructive
         title="Leave without saving?"
-        message="Your latest changes aren’t saved. If you stay, we’ll keep trying."
+        message="Your latest changes will be lost."
         confirmLabel="Leave anyway"
         cancelLabel="Stay"
         onConfirm={confirmExit}

@@ -25,10 +25,8 @@ export function SummaryPage({ player }: { player: Player }): ReactElement {
       isTextOverLimit={validateSessionText(note) !== undefined}
     >
       <ExerciseCaption exercise={player.exercise} />
-      <PageHeading>{hasAnswers ? 'Looking back' : 'Before you go'}</PageHeading>
-      {hasAnswers ? (
-        <AnswerList answers={answers} />
-      ) : (
+      <PageHeading>Before you go</PageHeading>
+      {!hasAnswers && (
         <Text variant="lead">
           Take a moment to notice how you are. Nothing has to have changed.
         </Text>
@@ -38,6 +36,7 @@ export function SummaryPage({ player }: { player: Player }): ReactElement {
         value={moodAfter}
         onChange={(value) => player.updateSession({ moodAfter: value })}
       />
+      {hasAnswers && <AnswerList answers={answers} />}
       <SessionTextField
         label="Note"
         placeholder="Anything you’d like to remember"

@@ -1,4 +1,4 @@
-import { categoryLabels, focusAreas, getProgrammeStatus, type ProgrammeStatus } from '@cbt/core';
+import { categoryLabels, listProgrammeStatuses, type ProgrammeStatus } from '@cbt/core';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -52,19 +52,19 @@ function ProgrammeCard({ status }: { status: ProgrammeStatus }): ReactElement {
 
 export function ProgrammeListScreen(): ReactElement {
   const today = useToday();
-  const orderedAreas = [...new Set([...useSettings().focusAreas, ...focusAreas])];
-  const { status, data: progressRecords, retry } = useRecords(tables.programmeProgress);
+  const { focusAreas } = useSettings();
+  const progress = useRecords(tables.programmeProgress);
   return (
     <Screen header={<Header />}>
       <Text variant="title">Programmes</Text>
       <Text color="textSecondary">
         Seven days, each with a one-minute lesson and an exercise. Every lesson is free.
       </Text>
-      {status === 'loading' && <SkeletonCards />}
-      {status === 'failed' && <LoadFailure onRetry={retry} />}
-      {progressRecords &&
-        orderedAreas.map((area) => (
-          <ProgrammeCard key={area} status={getProgrammeStatus(area, progressRecords, today)} />
+      {progress.status === 'loading' && <SkeletonCards />}
+      {progress.status === 'failed' && <LoadFailure onRetry={progress.retry} />}
+      {progress.data &&
+        listProgrammeStatuses(focusAreas, progress.data, today).map((status) => (
+          <ProgrammeCard key={status.programme.focusArea} status={status} />
         ))}
     </Screen>
   );

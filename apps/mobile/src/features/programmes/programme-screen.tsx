@@ -73,8 +73,8 @@ function ProgrammeOverview({ status }: { status: ProgrammeStatus }): ReactElemen
       </Text>
       <Dialog
         isOpen={isConfirmingRestart}
-        title="Start from the beginning?"
-        message="The seven days will be unticked. Your sessions and what you wrote in them stay."
+        title="Start from day one?"
+        message="The days will be unticked. What you wrote stays."
         confirmLabel="Start again"
         onConfirm={confirmRestart}
         onCancel={() => setIsConfirmingRestart(false)}

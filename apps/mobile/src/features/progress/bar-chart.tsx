@@ -8,7 +8,7 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { spacing, typography } from '../../ui/tokens';
 
-interface Bar {
+export interface Bar {
   value: number;
   label: string;
   /** Shown beneath the bar. */

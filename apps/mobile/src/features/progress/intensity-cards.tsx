@@ -64,7 +64,7 @@ export function ReframingCard({
 }
 
 function describePanicIntensity({ value, sampleSize }: Figure<RatingPair>): string {
-  if (!value) return 'Once three have a rating for before and after, the change will show here.';
+  if (!value) return 'The change in intensity shows from three rated episodes.';
   // Subtracting the rounded values makes the sentence agree with the bars.
   const drop = Number(value.before.toFixed(1)) - Number(value.after.toFixed(1));
   const change = `${drop > 0 ? 'fell' : 'rose'} by ${Math.abs(drop).toFixed(1)}`;

@@ -36,7 +36,7 @@ export function ProgressEmptyState(): ReactElement {
       <EmptyState
         scene="progress"
         title={hasOtherRecords ? 'Ready when you are' : 'See what helps you'}
-        message="Exercises, journal entries and check-ins build a picture here. It’s all worked out on this phone."
+        message="Exercises, journal entries and check-ins build a picture here. It stays on this phone."
         action={{ label: 'Find an exercise', onPress: () => router.dismissTo('/exercises') }}
       />
       {hasOtherRecords && <HistoryLinks />}

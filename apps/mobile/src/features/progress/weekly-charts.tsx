@@ -1,7 +1,7 @@
 import { formatCount, formatMoodChange, type Figure, type ProgressSummary } from '@cbt/core';
 import type { ReactElement } from 'react';
 
-import { BarChart } from './bar-chart';
+import { BarChart, type Bar } from './bar-chart';
 import { ChartCard } from './chart-card';
 import { formatEntryCount, NO_VALUE } from './chart-labels';
 
@@ -10,8 +10,10 @@ function describeMoodChange({ value, sampleSize }: Figure<number>): string {
   return `${formatMoodChange(value)} across ${formatCount(sampleSize, 'session')}`;
 }
 
-function createCountBar(count: number): { value: number; label: string } {
-  return { value: count, label: String(count) };
+/** Weeks before the first record have no label, as they may precede the user's first day. */
+function createCountBars(counts: number[]): Bar[] {
+  const firstIndex = counts.findIndex((count) => count > 0);
+  return counts.map((value, index) => ({ value, label: index < firstIndex ? '' : String(value) }));
 }
 
 export function WeeklyCharts({ summary }: { summary: ProgressSummary }): ReactElement {
@@ -19,19 +21,24 @@ export function WeeklyCharts({ summary }: { summary: ProgressSummary }): ReactEl
   const moodBars = weeks.map(({ moodChange: { value, sampleSize } }) => ({
     value: value ?? 0,
     label: value === undefined ? NO_VALUE : formatMoodChange(value),
-    footnote: `(${sampleSize})`,
+    footnote: sampleSize > 0 ? `(${sampleSize})` : undefined,
   }));
 
   return (
     <>
-      <ChartCard
-        title="Sessions per week"
-        subtitle={`${formatCount(sessionCount, 'session')} in all`}
-        weeks={weeks}
-        describeWeek={(week) => formatCount(week.sessionCount, 'session')}
-      >
-        <BarChart color="primary" bars={weeks.map((week) => createCountBar(week.sessionCount))} />
-      </ChartCard>
+      {sessionCount > 0 && (
+        <ChartCard
+          title="Sessions per week"
+          subtitle={`${formatCount(sessionCount, 'session')} in all`}
+          weeks={weeks}
+          describeWeek={(week) => formatCount(week.sessionCount, 'session')}
+        >
+          <BarChart
+            color="primary"
+            bars={createCountBars(weeks.map((week) => week.sessionCount))}
+          />
+        </ChartCard>
+      )}
       {moodChange.value !== undefined && (
         <ChartCard
           title="Average mood change"
@@ -43,14 +50,16 @@ export function WeeklyCharts({ summary }: { summary: ProgressSummary }): ReactEl
           <BarChart color="violet" bars={moodBars} />
         </ChartCard>
       )}
-      <ChartCard
-        title="Journal entries per week"
-        subtitle={`${formatEntryCount(entryCount)} in all`}
-        weeks={weeks}
-        describeWeek={(week) => formatEntryCount(week.entryCount)}
-      >
-        <BarChart color="blue" bars={weeks.map((week) => createCountBar(week.entryCount))} />
-      </ChartCard>
+      {entryCount > 0 && (
+        <ChartCard
+          title="Journal entries per week"
+          subtitle={`${formatEntryCount(entryCount)} in all`}
+          weeks={weeks}
+          describeWeek={(week) => formatEntryCount(week.entryCount)}
+        >
+          <BarChart color="blue" bars={createCountBars(weeks.map((week) => week.entryCount))} />
+        </ChartCard>
+      )}
     </>
   );
 }

@@ -58,6 +58,12 @@ describe('Progress', () => {
     ]);
   });
 
+  it('draws no chart that would hold only zeros', async () => {
+    await renderProgress({ sessions: [buildSession()] });
+
+    expect(screen.queryByText('Journal entries per week')).not.toBeOnTheScreen();
+  });
+
   it('shows a chart as text on request', async () => {
     await renderProgress({ sessions: [buildSession()] });
 

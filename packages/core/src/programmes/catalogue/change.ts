@@ -11,7 +11,8 @@ export const changeProgramme: Programme = {
       lesson: [
         'A change can happen in a day, but catching up with it takes much longer. For a while your mind keeps going back to the fork: if only I’d said something, if only they’d decided differently. Or it runs ahead, trying to settle things that haven’t happened yet.',
         'This is problem solving, applied to things that can’t be solved. It takes as much energy as the useful kind, and can leave you with none for the form that really does need filling in.',
-        'ACT suggests sorting what’s in front of you. The past, other people’s choices and the feelings that show up are not in your control. What you do next, and how you treat people while you do it, mostly are. Accepting the first group doesn’t mean it was fair, or that you’re fine, and it never means staying where you’re being harmed. When you notice yourself going round again today, ask: is there anything here that I can do with my hands, feet or voice?',
+        'ACT suggests sorting what’s in front of you. The past, other people’s choices and the feelings that show up are not in your control. What you do next, and how you treat people while you do it, mostly are.',
+        'Accepting the first group doesn’t mean it was fair, or that you’re fine, and it never means staying where you’re being harmed. When you notice yourself going round again today, ask: is there anything here that I can do with my hands, feet or voice?',
       ],
       takeaway: 'Put your effort where it can move something.',
       exerciseId: 'chg-in-your-hands',

@@ -4,7 +4,7 @@ export const stressProgramme: Programme = {
   focusArea: 'stress',
   title: 'Back from burnout',
   description:
-    'A week for when you’ve been running on too little for too long. It asks very little, and most of it is about doing less.',
+    'A week for when you’ve been running on too little for too long. Most of it is about doing less.',
   days: [
     {
       title: 'How you got this tired',

@@ -8,7 +8,7 @@ import { Column } from '../../../ui/layout';
 import { Text } from '../../../ui/text';
 import { PageHeading } from '../page-heading';
 
-/** The step's title, then `children`, then the earlier answer that it quotes and its body. */
+/** A timed step puts its quote last, so that the body is in view while the timer runs. */
 export function StepInstruction({
   player,
   step,
@@ -18,16 +18,18 @@ export function StepInstruction({
   const tone = categoryTones[player.exercise.category];
   const isTimed = 'seconds' in step;
   const align = isTimed ? 'center' : 'left';
+  const quote = quotedAnswer && <AnswerQuote answer={quotedAnswer} tone={tone} align={align} />;
   return (
     <Column gap="md">
       <PageHeading variant={isTimed ? 'heading' : 'title'} align={align}>
         {step.title}
       </PageHeading>
       {children}
-      {quotedAnswer && <AnswerQuote answer={quotedAnswer} tone={tone} align={align} />}
+      {!isTimed && quote}
       <Text variant="lead" align={align}>
         {step.body}
       </Text>
+      {isTimed && quote}
     </Column>
   );
 }
