@@ -4,10 +4,10 @@ import { useEffect, type ReactElement } from 'react';
 
 import { formatCompletedDays, ProgrammeProgressBar } from './programme-progress-bar';
 import { TakeawayCard } from './takeaway-card';
+import { DoubleTapGuard } from '../../components/double-tap-guard';
 import { useAnnouncement } from '../../services/use-announcement';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { DoubleTapGuard } from '../../ui/double-tap-guard';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
 import { Screen } from '../../ui/screen';
