@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { FadeIn } from './fade-in';
@@ -49,22 +49,18 @@ export function Dialog({
           ]}
         >
           {/* Drawn over the opaque background, because the panic theme's surface is translucent. */}
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={{ backgroundColor: colors.surface }}
-            contentContainerStyle={styles.content}
-          >
-            <ModalTitle variant="heading">{title}</ModalTitle>
-            <Text color="textSecondary" style={styles.message}>
-              {message}
-            </Text>
+          <View style={[styles.content, { backgroundColor: colors.surface }]}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+              <ModalTitle variant="heading">{title}</ModalTitle>
+              <Text color="textSecondary">{message}</Text>
+            </ScrollView>
             <Button
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               onPress={onConfirm}
             />
             <Button label={cancelLabel} variant="muted" onPress={onCancel} />
-          </ScrollView>
+          </View>
         </FadeIn>
       </ModalLayer>
     </Portal>
@@ -78,6 +74,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     overflow: 'hidden',
   },
-  content: { gap: spacing.sm, padding: 24 },
-  message: { marginBottom: spacing.md },
+  content: { flexShrink: 1, gap: spacing.sm, padding: 24 },
+  text: { gap: spacing.sm, paddingBottom: spacing.md },
 });
