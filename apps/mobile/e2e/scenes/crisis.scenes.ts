@@ -67,7 +67,7 @@ defineScenes(
   { url: '/panic', records, settings: { appLock: true } },
   async (page, recordScene) => {
     await pressButton(page, 'Crisis resources');
-    await waitForText(page, 'Unlock my contacts and plan');
+    await waitForText(page, 'Unlock contacts and plan');
     await recordScene('crisis-locked');
   },
 );

@@ -5,7 +5,7 @@ defineScenes(
   'recovery screen',
   { configureFakes: (fakes) => (fakes.databaseFile.faults.open = 'fail') },
   async (page, recordScene) => {
-    await waitForText(page, 'We couldn’t open your journal');
+    await waitForText(page, 'Your journal didn’t open');
     await recordScene('recovery');
     await pressButton(page, 'Start afresh');
     await recordScene('recovery-start-afresh');

@@ -45,7 +45,7 @@ defineScenes(
     await waitForText(page, 'Go to Home');
     await recordScene('shell-error');
     await pressButton(page, 'Panic help');
-    await waitForText(page, /you can still breathe with me/);
+    await waitForText(page, /You can still breathe with me/);
     await recordScene('shell-root-error');
   },
 );

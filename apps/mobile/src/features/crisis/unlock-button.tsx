@@ -9,7 +9,7 @@ export function UnlockButton(): ReactElement {
   const { authenticate } = useLockController();
   return (
     <Button
-      label="Unlock my contacts and plan"
+      label="Unlock contacts and plan"
       icon={LockOpen}
       variant="tonal"
       onPress={() => void authenticate('Show your contacts and safety plan')}

@@ -27,7 +27,7 @@ const sections: LegalSection[] = [
       {
         icon: KeyRound,
         title: 'The key to it',
-        text: 'An iPhone’s own backup copies the encrypted file but not its key. To change phones, make a backup in Settings.',
+        text: 'Your phone’s own backup may copy the encrypted file, but no other phone can open it. To change phones, make a backup in Settings.',
       },
       {
         icon: EyeOff,
@@ -52,7 +52,7 @@ const sections: LegalSection[] = [
       {
         icon: CreditCard,
         title: 'Proof of purchase',
-        text: 'The store’s receipt, if you buy or restore Premium. We check it with Apple or Google, who never get your ID.',
+        text: 'The store’s receipt, if you buy or restore Premium. We check it with the store, which never gets your ID.',
       },
     ],
   },

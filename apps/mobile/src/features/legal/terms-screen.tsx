@@ -82,7 +82,7 @@ export function TermsScreen(): ReactElement {
       headerTitle="Terms of use"
       scene="plan"
       title="The terms, in brief"
-      message="By using the app, you agree to what’s on this page."
+      message="By using the app, you agree to these terms."
       sections={sections}
     />
   );

@@ -50,8 +50,8 @@ export function RecoveryScreen(): ReactElement {
   return (
     <InterruptionScreen
       scene="backup"
-      title="We couldn’t open your journal"
-      message="Nothing has been deleted. Whichever you choose, the old file stays on this phone."
+      title="Your journal didn’t open"
+      message="Nothing is deleted, whichever of these you choose."
       mainAction={
         <Button
           label="Try again"

@@ -7,8 +7,8 @@ import { ListRow } from '../../ui/list-row';
 
 export function ReminderRow(): ReactElement {
   const { activeTime = 'Off', isPermissionDenied, hasFailed } = useReminder();
-  const failure = hasFailed ? 'Your phone didn’t accept the last change.' : undefined;
-  const problem = isPermissionDenied ? 'Notifications are off in your phone’s settings.' : failure;
+  const failure = hasFailed ? 'Your phone didn’t accept the change' : undefined;
+  const problem = isPermissionDenied ? 'Notifications are off on this phone' : failure;
   return (
     <ListRow
       icon={Bell}

@@ -13,10 +13,8 @@ export function FocusAreasScreen(): ReactElement {
   const updateSettings = useUpdateSettings();
   return (
     <Screen header={<Header title="Focus areas" />}>
-      <Text variant="title">What would help most?</Text>
-      <Text color="textSecondary">
-        {`Pick up to ${MAX_FOCUS_AREAS} to shape your suggestions, or none for a mix.`}
-      </Text>
+      <Text variant="title">What would help&nbsp;most?</Text>
+      <Text color="textSecondary">{`Pick up to ${MAX_FOCUS_AREAS}, or none for a mix.`}</Text>
       <FocusAreaPicker
         value={settings.focusAreas}
         onChange={(focusAreas) => void updateSettings({ focusAreas })}

@@ -31,7 +31,7 @@ export function RootErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
               Something went wrong
             </Text>
             <Text color="textSecondary" align="center">
-              What you saved is safe, and you can still breathe with me.
+              {'What you saved is safe.\nYou can still breathe with me.'}
             </Text>
           </Column>
           <BreathingPacer pattern={PANIC_PATTERN} elapsedMs={elapsedMs} />

@@ -6,7 +6,6 @@ import type { TriggerDescription } from './paywall-trigger';
 import { PremiumBenefits } from './premium-benefits';
 import { useAnnouncement } from '../../services/use-announcement';
 import { Button } from '../../ui/button';
-import { Card } from '../../ui/card';
 import { Illustration } from '../../ui/illustrations/illustration';
 import { navigateBack } from '../../ui/navigate-back';
 import { Screen } from '../../ui/screen';
@@ -14,7 +13,7 @@ import { Text } from '../../ui/text';
 import { useHaptics } from '../../ui/use-haptics';
 
 const TITLE = 'Premium is yours';
-const HERO_HEIGHT_RATIO = 0.48;
+const HERO_HEIGHT_RATIO = 0.54;
 
 export function PaywallSuccess({ successText, nextPath }: TriggerDescription): ReactElement {
   const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
@@ -37,9 +36,7 @@ export function PaywallSuccess({ successText, nextPath }: TriggerDescription): R
     >
       <Text variant="title">{TITLE}</Text>
       <Text color="textSecondary">{successText}</Text>
-      <Card>
-        <PremiumBenefits />
-      </Card>
+      <PremiumBenefits />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
-import { calculateSavingPercent, formatMonthlyEquivalent } from '@cbt/core';
+import { calculateSavingPercent, formatMonthlyEquivalent, type PlanId } from '@cbt/core';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { planLabels } from './plan-labels';
 import type { SubscriptionPlan } from '../../services/subscription-service';
 import { TouchableCard } from '../../ui/card';
 import { Column, layoutStyles, Row } from '../../ui/layout';
@@ -22,6 +21,11 @@ interface PlanOptionProps {
 }
 
 export const PLAN_OPTION_HEIGHT = 76;
+
+const planLabels: Record<PlanId, { title: string; period: string }> = {
+  yearly: { title: 'Yearly', period: 'year' },
+  monthly: { title: 'Monthly', period: 'month' },
+};
 
 export function PlanOption({
   plan,

@@ -8,8 +8,8 @@ import { spacing } from '../../ui/tokens';
 
 const benefits = [
   'Every exercise, in all five areas',
-  'The AI guide, whenever you need',
-  'An analysis for any journal entry',
+  'More time with the AI guide',
+  'An analysis for any entry',
 ];
 
 export function PremiumBenefits(): ReactElement {

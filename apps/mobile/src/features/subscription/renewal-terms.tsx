@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { planLabels } from './plan-labels';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { COMPACT_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
@@ -24,9 +23,7 @@ const textProps = {
 export function RenewalTerms({ planId }: { planId: PlanId }): ReactElement {
   return (
     <Column>
-      <Text {...textProps}>
-        {`Renews every ${planLabels[planId].period} until you cancel in your store account.`}
-      </Text>
+      <Text {...textProps}>{`Renews ${planId} until you cancel in your store.`}</Text>
       <Row justify="center" style={styles.links}>
         {links.map(({ label, path }) => (
           <Touchable

@@ -1,5 +1,6 @@
 import { buildCrisisContact, buildSafetyPlan } from '@cbt/core/test/builders';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { applyChange, enterText, pressButton, pressControl } from '../../support/interactions';
 import { renderApp, type RenderAppOptions } from '../../support/render-app';
@@ -133,6 +134,22 @@ describe('Crisis sheet', () => {
   });
 });
 
+describe('Crisis sheet on a regular phone', () => {
+  afterEach(() => jest.mocked(Dimensions.get).mockRestore());
+
+  it.each([
+    [1, /^If you might hurt yourself/],
+    [2, /^Call Maya/],
+  ])('at font scale %i starts with %s', async (fontScale, expectedText) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+
+    await openCrisisSheet({ records });
+
+    const [firstText] = screen.getAllByText(/^If you might hurt yourself|^Call Maya/);
+    expect(firstText).toHaveTextContent(expectedText);
+  });
+});
+
 describe('Crisis sheet outside Panic help', () => {
   it('opens Panic help on Breathe with me', async () => {
     const app = await openCrisisSheet({ url: '/settings' });
@@ -185,7 +202,7 @@ describe('Crisis sheet while the app is locked', () => {
     const { fakes } = await openLockedCrisisSheet(false, { records });
     fakes.authenticator.result = 'success';
 
-    await pressButton('Unlock my contacts and plan');
+    await pressButton('Unlock contacts and plan');
 
     expect(screen.getByRole('button', { name: /^Call Maya/ })).toBeOnTheScreen();
   });
@@ -193,7 +210,7 @@ describe('Crisis sheet while the app is locked', () => {
   it('keeps the contacts hidden after a failed unlock', async () => {
     await openLockedCrisisSheet(false, { records });
 
-    await pressButton('Unlock my contacts and plan');
+    await pressButton('Unlock contacts and plan');
 
     expect(screen.queryByText(/Maya/)).not.toBeOnTheScreen();
   });

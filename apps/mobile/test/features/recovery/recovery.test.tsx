@@ -6,7 +6,7 @@ import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/render-app';
 import { openTestConnection } from '../../support/test-database-file';
 
-const TITLE = 'We couldn’t open your journal';
+const TITLE = 'Your journal didn’t open';
 const entry = buildEntry();
 
 function renderRecovery() {
