@@ -15,7 +15,7 @@ import {
   type PracticeSession,
 } from '@cbt/core';
 
-import { processInBatches, scaleProgress, type ProgressListener } from './batches';
+import { processInBatches, reportProgress, scaleProgress, type ProgressListener } from './batches';
 import { queryIds, selectByIds, type Selection } from './record-sql';
 import type { Storage } from './storage';
 import { tables, type Table } from './tables';
@@ -146,6 +146,8 @@ export async function createExport(
   }
 
   const { baseName, ...heading } = describeExport(scope, entries, sessions, toLocalDate(now));
+  // Summarising and joining each pass over every record, so the screen gets a turn between them.
+  await reportProgress(onProgress, 1);
   const { extension, mimeType } = exportFileTypes[format];
   const content = renderDocument({ ...heading, entryBlocks, sessionBlocks });
   return { file: { name: `${baseName}.${extension}`, mimeType, content }, unreadableCount };
