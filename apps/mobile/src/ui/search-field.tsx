@@ -12,6 +12,8 @@ import { MIN_TOUCH_SIZE, radii, spacing } from './tokens';
 
 interface SearchFieldProps {
   label: string;
+  /** Defaults to `label`. */
+  placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
   autoFocus?: boolean;
