@@ -18,7 +18,7 @@ import {
 } from '../../src/services/observable';
 
 /** What the app has asked of the device, for tests to assert on. */
-export interface DeviceLog {
+interface DeviceLog {
   announcements: string[];
   copiedTexts: string[];
   hapticCues: HapticCue[];

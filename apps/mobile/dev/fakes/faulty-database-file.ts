@@ -1,9 +1,9 @@
 import type { DatabaseFile } from '../../src/services/database-file';
 
 /** `hang` leaves the operation pending, to hold a loading state on screen. */
-export type Fault = 'fail' | 'hang';
+type Fault = 'fail' | 'hang';
 
-export interface DatabaseFaults {
+interface DatabaseFaults {
   open?: Fault;
   read?: Fault;
   write?: Fault;

@@ -6,7 +6,7 @@ import { createSeededDatabaseFile } from '../seed-records';
 import { createBrowserDevice, observeBrowserState } from './browser-device';
 import { createPreviewDatabaseFile } from './preview-database-file';
 
-export interface PreviewOptions extends DevOptions {
+interface PreviewOptions extends DevOptions {
   nowMs?: number;
   configureFakes?: (fakes: FakeServices) => void;
 }

@@ -1,6 +1,6 @@
 import type { AnalysisEntry, AnalysisResult, ChatReply, ChatTurn, ReportRequest } from '@cbt/core';
 
-export interface RequestOptions {
+interface RequestOptions {
   anonId: string;
   signal?: AbortSignal;
 }

@@ -10,7 +10,7 @@ export interface MutableObservable<Value> extends Observable<Value> {
   setValue: (value: Value) => void;
 }
 
-export interface Emitter<Payload> {
+interface Emitter<Payload> {
   emit: (payload: Payload) => void;
   subscribe: (listener: (payload: Payload) => void) => Unsubscribe;
 }

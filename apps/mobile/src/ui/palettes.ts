@@ -76,7 +76,7 @@ export const panicPalette: Palette = {
 export type Tone =
   'neutral' | 'primary' | 'danger' | 'amber' | 'blue' | 'rose' | 'green' | 'violet';
 
-export interface ColorPair {
+interface ColorPair {
   foreground: ColorName;
   background: ColorName;
 }

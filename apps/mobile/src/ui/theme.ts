@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 import { darkPalette, lightPalette, panicPalette, type Palette } from './palettes';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Palette;
 }

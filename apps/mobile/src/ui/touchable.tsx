@@ -23,7 +23,8 @@ export function Touchable({
   onPress,
   haptic,
   style,
-  disabled,
+  // Android enables a disabled view again only when it receives an explicit `false`.
+  disabled = false,
   role = 'button',
   ...props
 }: TouchableProps): ReactElement {

@@ -49,6 +49,14 @@ describe('Button', () => {
 });
 
 describe('Touchable', () => {
+  it('reports disabled: false once the prop is removed', () => {
+    renderControl(<Touchable disabled onPress={jest.fn()} />);
+
+    screen.rerender(<Touchable onPress={jest.fn()} />);
+
+    expect(screen.getByRole('button').props.accessibilityState.disabled).toBe(false);
+  });
+
   it.each([
     ['ios', 'tab'],
     ['android', undefined],
