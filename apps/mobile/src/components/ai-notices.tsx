@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Footnote } from './footnote';
 import type { RequestFailure } from '../services/request-error';
+import { Row } from '../ui/layout';
 import { Notice } from '../ui/notice';
+import { Tag } from '../ui/tag';
 
 export const requestFailureMessages: Record<RequestFailure, string> = {
   unreachable: 'We couldn’t connect. Check your connection and try again.',
@@ -26,5 +28,13 @@ export function OfflineNotice(): ReactElement {
       title="You’re offline"
       message="Exercises, your journal and panic help still work."
     />
+  );
+}
+
+export function OfflineTag(): ReactElement {
+  return (
+    <Row justify="center">
+      <Tag icon={WifiOff} label="You’re offline" />
+    </Row>
   );
 }

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Meter } from './meter';
 import { useAnnouncement } from '../services/use-announcement';
 import { Button } from '../ui/button';
 import { Column, layoutStyles, Row } from '../ui/layout';
 import type { Action } from '../ui/notice';
 import { Text } from '../ui/text';
-import { useColors } from '../ui/theme';
-import { BUTTON_HEIGHT, radii } from '../ui/tokens';
+import { BUTTON_HEIGHT } from '../ui/tokens';
 
 interface TaskButtonProps extends Action {
   progressLabel: string;
@@ -21,7 +20,6 @@ export function TaskButton({
   progressPercent,
   ...buttonProps
 }: TaskButtonProps): ReactElement {
-  const colors = useColors();
   useAnnouncement(progressPercent === undefined ? undefined : progressLabel);
   if (progressPercent === undefined) return <Button {...buttonProps} />;
   return (
@@ -34,7 +32,7 @@ export function TaskButton({
       aria-valuenow={progressPercent}
       gap="sm"
       justify="center"
-      style={styles.container}
+      style={{ minHeight: BUTTON_HEIGHT }}
     >
       <Row gap="sm" justify="space-between">
         <Text variant="button" style={layoutStyles.shrink}>
@@ -42,16 +40,7 @@ export function TaskButton({
         </Text>
         <Text variant="button" color="primary">{`${progressPercent}%`}</Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: colors.border }]}>
-        <View
-          style={[styles.bar, { backgroundColor: colors.primary, width: `${progressPercent}%` }]}
-        />
-      </View>
+      <Meter ratio={progressPercent / 100} color="primary" />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { minHeight: BUTTON_HEIGHT },
-  bar: { height: 10, borderRadius: radii.pill },
-});

@@ -8,13 +8,19 @@ interface TitleBlockProps {
   subtitle?: string;
   /** The largest scale at which the longest word fits its row on a 320-point screen. */
   maxFontScale: number;
+  maxTitleLines?: number;
 }
 
 /** The text of a row, between its picture or badge and its trailing control. */
-export function TitleBlock({ title, subtitle, maxFontScale }: TitleBlockProps): ReactElement {
+export function TitleBlock({
+  title,
+  subtitle,
+  maxFontScale,
+  maxTitleLines,
+}: TitleBlockProps): ReactElement {
   return (
     <Column fill>
-      <Text variant="bodyStrong" maxFontSizeMultiplier={maxFontScale}>
+      <Text variant="bodyStrong" numberOfLines={maxTitleLines} maxFontSizeMultiplier={maxFontScale}>
         {title}
       </Text>
       {subtitle !== undefined && (

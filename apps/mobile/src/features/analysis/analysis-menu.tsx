@@ -69,11 +69,12 @@ export function AnalysisMenu({ analysis, onRerun }: AnalysisMenuProps): ReactEle
         </ListGroup>
         <AnalysisAvailability />
       </Sheet>
-      <ReportSheet
-        isOpen={overlay === 'report'}
-        replyText={[analysis.breakdown, ...analysis.insights, ...analysis.prompts].join('\n\n')}
-        onClose={closeOverlay}
-      />
+      {overlay === 'report' && (
+        <ReportSheet
+          replyText={[analysis.breakdown, ...analysis.insights, ...analysis.prompts].join('\n\n')}
+          onClose={closeOverlay}
+        />
+      )}
       <Dialog
         isDestructive
         isOpen={overlay === 'delete'}

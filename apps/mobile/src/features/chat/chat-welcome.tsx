@@ -28,7 +28,7 @@ export function ChatWelcome(): ReactElement {
           Start wherever you are
         </Text>
         <Text color="textSecondary" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          Use your own words, or choose a way in.
+          Write freely, or choose a way in.
         </Text>
         <Row wrap gap="md" align="stretch" style={styles.tiles}>
           {quickActions.map(({ label, icon, tone, disabled, onPress }) => (

@@ -35,6 +35,7 @@ export function PlanCard({ plan }: { plan: MiniPlan }): ReactElement {
           title={getPlanTitle(plan)}
           subtitle={formatPlanProgress(plan)}
           maxFontScale={1.5}
+          maxTitleLines={3}
         />
         <Icon icon={ChevronRight} color="textSecondary" size={18} />
       </Row>

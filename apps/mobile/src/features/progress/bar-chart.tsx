@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MUTED_BAR_OPACITY } from './meter';
+import { MUTED_BAR_OPACITY } from '../../components/meter';
 import { Column, Row } from '../../ui/layout';
 import type { ColorName } from '../../ui/palettes';
 import { Text } from '../../ui/text';

@@ -11,8 +11,8 @@ import { StyleSheet } from 'react-native';
 
 import { formatEntryCount } from './chart-labels';
 import { FigureCard } from './figure-card';
-import { Meter } from './meter';
 import { getEmotionTone } from '../../components/emotion-tones';
+import { Meter } from '../../components/meter';
 import { useToday } from '../../services/use-clock';
 import { Icon } from '../../ui/icon';
 import { Column, layoutStyles, Row } from '../../ui/layout';

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 
 import { formatEntryCount } from './chart-labels';
 import { FigureCard } from './figure-card';
-import { Meter } from './meter';
+import { Meter } from '../../components/meter';
 import { Column, Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 

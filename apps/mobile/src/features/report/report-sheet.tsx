@@ -16,7 +16,7 @@ import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 
-interface ReportFormProps {
+interface ReportSheetProps {
   /** Sent only if the user attaches it. */
   replyText: string;
   onClose: () => void;
@@ -32,7 +32,8 @@ const reasonOptions: { value: ReportReason; label: string }[] = [
   { value: 'other', label: 'Something else' },
 ];
 
-function ReportForm({ replyText, onClose }: ReportFormProps): ReactElement {
+/** Mount it only while it is open, so that each report starts with nothing attached. */
+export function ReportSheet({ replyText, onClose }: ReportSheetProps): ReactElement {
   const { aiClient } = useServices();
   const { anonId } = useSettings();
   const isOnline = useIsOnline();
@@ -99,12 +100,4 @@ function ReportForm({ replyText, onClose }: ReportFormProps): ReactElement {
       </Text>
     </Sheet>
   );
-}
-
-/** The form is mounted only while open, so that each report starts with nothing attached. */
-export function ReportSheet({
-  isOpen,
-  ...props
-}: ReportFormProps & { isOpen: boolean }): ReactElement | null {
-  return isOpen ? <ReportForm {...props} /> : null;
 }

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { OfflineNotice } from '../../../components/ai-notices';
-import { Footnote } from '../../../components/footnote';
+import { OfflineNotice, OfflineTag } from '../../../components/ai-notices';
 import { SaveFailureNotice } from '../../../components/save-failure';
 import { useIsOnline } from '../../../services/use-device-state';
 import { radii, spacing } from '../../../ui/tokens';
@@ -38,7 +37,7 @@ export function ComposerNotices({
     >
       {isFlagged && <CrisisBanner />}
       {hasSaveFailed && <SaveFailureNotice onRetry={onRetrySave} />}
-      {!isOnline && (isCompact ? <Footnote>You’re offline</Footnote> : <OfflineNotice />)}
+      {!isOnline && (isCompact ? <OfflineTag /> : <OfflineNotice />)}
     </ScrollView>
   );
 }

@@ -59,7 +59,7 @@ export function MessageOptions({ message, onClose }: MessageOptionsProps): React
       router.navigate(`/entry/${entry.id}/edit`);
   }
 
-  if (isReporting) return <ReportSheet isOpen replyText={message.text} onClose={onClose} />;
+  if (isReporting) return <ReportSheet replyText={message.text} onClose={onClose} />;
   return (
     <Sheet isOpen title={isReply ? 'This reply' : 'Your message'} onClose={onClose}>
       <Text color="textSecondary" numberOfLines={2}>

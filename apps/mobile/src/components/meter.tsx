@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { ColorName } from '../../ui/palettes';
-import { useColors } from '../../ui/theme';
-import { radii } from '../../ui/tokens';
+import type { ColorName } from '../ui/palettes';
+import { useColors } from '../ui/theme';
+import { radii } from '../ui/tokens';
 
 export const MUTED_BAR_OPACITY = 0.42;
 
