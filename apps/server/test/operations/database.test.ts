@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createDatabase, isDatabaseUnavailableError } from '../../src/database/database';
@@ -63,5 +64,34 @@ describe('a database outage', () => {
 
     await expect(interruptedTransaction).rejects.toSatisfy(isDatabaseUnavailableError);
     expect((await get('/ready')).statusCode).toBe(200);
+  });
+});
+
+describe('a query that gets no response', () => {
+  async function runBlockedQuery() {
+    const { url, drop } = await createTestDatabase();
+    onTestFinished(drop);
+    const lockHolder = new pg.Client(url);
+    await lockHolder.connect();
+    onTestFinished(() => lockHolder.end());
+    await lockHolder.query('SELECT pg_advisory_lock(1)');
+    const database = createDatabase(url, 1000);
+    onTestFinished(() => database.destroy());
+    const error = await sql`SELECT pg_advisory_lock(1)`.execute(database).catch((reason) => reason);
+    return { database, error };
+  }
+
+  it('fails as an outage', async () => {
+    const { error } = await runBlockedQuery();
+
+    expect(error).toSatisfy(isDatabaseUnavailableError);
+  });
+
+  it('does not block later queries', async () => {
+    const { database } = await runBlockedQuery();
+
+    await expect
+      .poll(() => sql`SELECT 1 AS value`.execute(database), POLL_OPTIONS)
+      .toMatchObject({ rows: [{ value: 1 }] });
   });
 });
