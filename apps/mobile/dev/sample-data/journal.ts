@@ -17,13 +17,8 @@ const emptyFields = {
 
 export function createSampleJournal(now: Date): JournalRecords {
   const records: JournalRecords = { entries: [], analyses: [] };
-  for (const {
-    daysAgo,
-    analysis,
-    distortions = [],
-    status = 'saved',
-    ...content
-  } of sampleEntries) {
+  for (const sampleEntry of sampleEntries) {
+    const { daysAgo, analysis, distortions = [], status = 'saved', ...content } = sampleEntry;
     const instant = getPastInstant(now, daysAgo, 20);
     const timestamps = { createdAt: instant.toISOString(), updatedAt: instant.toISOString() };
     const fields = { ...emptyFields, ...content };

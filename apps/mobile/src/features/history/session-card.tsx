@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo, type ReactElement } from 'react';
 
-import { formatSessionRatings } from './session-ratings';
 import { SessionPicture } from './session-picture';
+import { formatSessionRatings } from './session-ratings';
 import { PictureCard, thumbnailStyle } from '../../components/picture-card';
 import { useToday } from '../../services/use-clock';
 import { tables } from '../../storage/tables';

@@ -13,8 +13,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AnswerList } from './answer-list';
-import { RatingFigures } from './session-ratings';
 import { SessionPicture } from './session-picture';
+import { RatingFigures } from './session-ratings';
 import { ExerciseCard } from '../../components/exercise-card';
 import { useOpenExercise } from '../../components/navigation';
 import { useToday } from '../../services/use-clock';

@@ -7,6 +7,7 @@ import {
 } from '@cbt/core';
 import { useRef, useState } from 'react';
 
+import { confirmWrite } from '../../components/save-failure';
 import { useServices } from '../../services/services';
 import { useObservable } from '../../services/use-device-state';
 import type { Autosaver } from '../../storage/autosaver';
@@ -31,8 +32,10 @@ async function saveSessionProgress(storage: Storage, session: PracticeSession): 
   await savePracticeSession(storage, session);
   if (!session.isProgrammeStep || !session.finishedAt) return;
   const day = findProgrammeDay(session.exerciseId);
+  if (!day) return;
   const finishTime = new Date(session.finishedAt);
-  if (day) await completeProgrammeDay(storage, day.focusArea, day.dayIndex, finishTime);
+  // The session is committed, so a failure here must not report it as unsaved.
+  await confirmWrite(completeProgrammeDay(storage, day.focusArea, day.dayIndex, finishTime));
 }
 
 /** Holds the session that is being played, and autosaves each change to it. */

@@ -88,7 +88,7 @@ export function CurrentProgrammeCard(): ReactElement {
       tone="primary"
       icon={CircleCheck}
       title="You’ve finished every programme"
-      message="The lessons stay here for whenever you want them."
+      message="Come back to a lesson any time."
     />
   );
 }

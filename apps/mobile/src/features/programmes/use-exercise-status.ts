@@ -16,8 +16,8 @@ export function useExerciseStatus(exerciseId: string): ExerciseStatus | undefine
     () => ({
       tables: [tables.sessions],
       async load(storage) {
-        const startOfToday = parseLocalDate(today);
         if (await readUnfinishedSession(storage, exerciseId)) return 'unfinished';
+        const startOfToday = parseLocalDate(today);
         const isFinished = await hasFinishedExerciseSince(storage, exerciseId, startOfToday);
         return isFinished ? 'finishedToday' : 'notStarted';
       },

@@ -67,6 +67,23 @@ describe('a programme day', () => {
     expect(await readCompletedDayIndexes(app)).toEqual([0]);
   });
 
+  it('lets its exercise finish although the progress record is unreadable', async () => {
+    await renderApp({
+      url: lessonUrl,
+      records: { ...records, programmeProgress: [buildProgrammeProgress('anxiety', 0)] },
+      async configureFakes(_fakes, databaseFile) {
+        const connection = await databaseFile.open();
+        await connection.execute("UPDATE programme_progress SET json = '{'");
+        await connection.close();
+      },
+    });
+    await pressButton('Resume the exercise');
+
+    await pressButton('Finish');
+
+    expect(screen.getByText('You made time for this')).toBeOnTheScreen();
+  });
+
   it('is not completed by a session that no lesson opened', async () => {
     const app = await renderApp({ url: '/exercise/anx-box-breath/play', records });
 
