@@ -28,7 +28,7 @@ interface SectionProps {
 const emptySectionTexts = {
   insights: 'Nothing to add to what you wrote this time.',
   prompts: 'No questions this time.',
-  exercises: 'No one exercise stood out. You can choose your own in Exercises.',
+  exercises: 'No single exercise stood out. You can choose your own in Exercises.',
 };
 
 function Section({ title, emptyText, children }: SectionProps): ReactElement | null {

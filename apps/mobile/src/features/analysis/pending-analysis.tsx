@@ -29,7 +29,7 @@ export function PendingAnalysis({ attempt }: { attempt: Analysis }): ReactElemen
           </Text>
         </Row>
         <Text variant="caption" color="textSecondary">
-          This can take half a minute, and carries on if you leave.
+          This can take half a minute. It carries on if you leave this screen.
         </Text>
       </ThoughtCard>
       <SkeletonCards />

@@ -10,10 +10,10 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { formatRestoreFailure, type RestoreFailure } from './restore-failures';
 import { IllustratedIntro } from '../../components/illustrated-intro';
+import { SummaryRow } from '../../components/summary-row';
 import { TaskButton } from '../../components/task-button';
-import { IconBadge } from '../../ui/icon-badge';
+import { Button } from '../../ui/button';
 import { ListGroup } from '../../ui/list-group';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -71,17 +71,9 @@ export function RestoreCodeStep({
         />
       }
     >
-      <IllustratedIntro
-        title="Enter your code"
-        message="It’s the one you kept when you made this backup."
-      />
+      <IllustratedIntro title="Enter your code" message="You kept it when you made this backup." />
       <ListGroup>
-        <ListRow
-          leading={<IconBadge icon={FileLock} tone="blue" size={40} />}
-          title={fileName}
-          subtitle="Choose another file"
-          onPress={onChooseFile}
-        />
+        <SummaryRow icon={FileLock} tone="blue" title={fileName} />
       </ListGroup>
       <TextField
         multiline
@@ -103,6 +95,7 @@ export function RestoreCodeStep({
           {`${code.length} of ${RECOVERY_CODE_LENGTH} characters`}
         </Text>
       )}
+      <Button label="Choose another file" variant="plain" size="compact" onPress={onChooseFile} />
     </Screen>
   );
 }

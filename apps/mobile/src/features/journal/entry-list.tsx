@@ -9,10 +9,12 @@ import { useToday } from '../../services/use-clock';
 import type { Selection } from '../../storage/record-sql';
 import { tables } from '../../storage/tables';
 import { useLoadedRecord, usePagedRecordIds } from '../../storage/use-records';
+import { Button } from '../../ui/button';
 import { Column } from '../../ui/layout';
 import { GroupTitle } from '../../ui/list-group';
+import type { Action } from '../../ui/notice';
 import { SkeletonCards } from '../../ui/skeleton';
-import { CARD_GAP, SCREEN_MARGIN } from '../../ui/tokens';
+import { BUTTON_HEIGHT, CARD_GAP, SCREEN_MARGIN, spacing } from '../../ui/tokens';
 
 interface EntryRowProps {
   entryId: string;
@@ -25,8 +27,8 @@ interface EntryListProps {
   selection: Selection;
   header: ReactElement;
   emptyState: ReactElement | null;
-  /** Keeps the last entry clear of a floating button. */
-  bottomPadding?: number;
+  /** Shown above the entries, but not above `emptyState`, whose text it would cover. */
+  floatingAction?: Action;
 }
 
 const EntryRow = memo(function EntryRow({
@@ -51,16 +53,18 @@ export function EntryList({
   selection,
   header,
   emptyState,
-  bottomPadding = 0,
+  floatingAction,
 }: EntryListProps): ReactElement {
   const today = useToday();
   const listRef = useRef<FlashListRef<string>>(null);
   const {
     status,
-    data: entryIds,
+    data: entryIds = [],
     retry,
     loadNextPage,
   } = usePagedRecordIds(tables.entries, selection);
+  const hasButton = floatingAction !== undefined && entryIds.length > 0;
+  const paddingBottom = hasButton ? BUTTON_HEIGHT + spacing.xl : 0;
   const placeholders = {
     loading: <SkeletonCards />,
     failed: <LoadFailure onRetry={retry} />,
@@ -72,26 +76,35 @@ export function EntryList({
   }, [selection]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={entryIds ?? []}
-      keyExtractor={(entryId) => entryId}
-      renderItem={({ item, index }) => (
-        <EntryRow entryId={item} previousEntryId={entryIds?.[index - 1]} today={today} />
-      )}
-      ListHeaderComponent={header}
-      ListEmptyComponent={placeholders[status]}
-      onEndReached={loadNextPage}
-      // The default would keep a newly saved entry out of sight, above the first visible one.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}
-    />
+    <>
+      <FlashList
+        ref={listRef}
+        data={entryIds}
+        keyExtractor={(entryId) => entryId}
+        renderItem={({ item, index }) => (
+          <EntryRow entryId={item} previousEntryId={entryIds[index - 1]} today={today} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={placeholders[status]}
+        onEndReached={loadNextPage}
+        // The default would keep a newly saved entry out of sight, above the first visible one.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ ...styles.content, paddingBottom }}
+      />
+      {hasButton && <Button style={styles.floatingButton} {...floatingAction} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   row: { paddingBottom: CARD_GAP },
+  floatingButton: {
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+    bottom: spacing.lg,
+    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)',
+  },
 });

@@ -14,13 +14,12 @@ import { useJournalFilter } from './use-journal-filter';
 import { TabHeader } from '../../components/tab-header';
 import { tables } from '../../storage/tables';
 import { useRecords } from '../../storage/use-records';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
 import { Column, Row } from '../../ui/layout';
 import { FixedScreen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '../../ui/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../ui/tokens';
 
 // The width at which Search and Export fit between the title and Panic help.
 const MIN_WIDTH_FOR_HEADER_ACTIONS = 300 + 2 * MIN_TOUCH_SIZE;
@@ -44,10 +43,12 @@ export function JournalBrowser(): ReactElement {
     router.navigate('/entry/new');
   }
 
+  const newEntryAction = { label: 'New entry', icon: Plus, onPress: startEntry };
   const searchField = (
     <SearchField
       autoFocus={!isNarrow}
       label="Search entries"
+      placeholder="Search"
       value={filter.typedText}
       onChangeText={filter.setTypedText}
     />
@@ -95,6 +96,7 @@ export function JournalBrowser(): ReactElement {
           scene="journal"
           title="Whenever you’re ready"
           message="Entries appear here once you’ve saved them."
+          action={newEntryAction}
         />
       );
     }
@@ -115,21 +117,12 @@ export function JournalBrowser(): ReactElement {
         selection={filter.selections.saved}
         header={listHeader}
         emptyState={renderEmptyState()}
-        bottomPadding={BUTTON_HEIGHT + spacing.xl}
+        floatingAction={filter.typedText === '' ? newEntryAction : undefined}
       />
-      {filter.typedText === '' && (
-        <Button label="New entry" icon={Plus} onPress={startEntry} style={styles.floatingButton} />
-      )}
     </FixedScreen>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  floatingButton: {
-    position: 'absolute',
-    right: SCREEN_MARGIN,
-    bottom: spacing.lg,
-    boxShadow: '0 6px 16px rgba(0, 0, 0, 0.22)',
-  },
 });

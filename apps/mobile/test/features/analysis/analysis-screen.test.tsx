@@ -74,7 +74,7 @@ describe('analysis sections', () => {
   it('drops an unknown exercise id', async () => {
     await renderAnalysis({ exerciseIds: ['unknown'] });
 
-    expect(screen.getByText(/^No one exercise stood out/)).toBeOnTheScreen();
+    expect(screen.getByText(/^No single exercise stood out/)).toBeOnTheScreen();
   });
 
   it.each([[[]], [['unknown']]])('says that no pattern stood out for %j', async (distortions) => {
