@@ -28,7 +28,11 @@ export const anySavedEntry: fc.Arbitrary<JournalEntry> = fc.record({
   status: fc.constant('saved'),
   situation: anyText,
   automaticThoughts: anyText,
-  emotions: fc.array(anyEmotion, { minLength: 1, maxLength: 3 }),
+  emotions: fc.uniqueArray(anyEmotion, {
+    minLength: 1,
+    maxLength: 3,
+    selector: ({ name }) => name,
+  }),
   bodySensations: anyText,
   distortions: fc.shuffledSubarray(distortions.map(({ id }) => id)),
   evidenceFor: anyText,

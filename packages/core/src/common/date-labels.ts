@@ -20,10 +20,14 @@ export function formatRelativeDay(localDate: LocalDate, today: LocalDate): strin
 }
 
 /**
- * Returns "Today, 8:12". The time is omitted if `timestamp` falls on another day than `localDate`,
- * as it does for a backdated record or after travel, or exactly at the start of that day, as it
- * does for an entry imported without a time.
+ * `false` if `instant` falls on another day than `localDate`, as it does for a backdated record or
+ * after travel, or exactly at the start of that day, as it does for an entry imported without a time.
  */
+export function hasTimeOfDay(instant: Date, localDate: LocalDate): boolean {
+  return toLocalDate(instant) === localDate && instant > parseLocalDate(localDate);
+}
+
+/** Returns "Today, 8:12", or only the day for a record that has no time of day. */
 export function formatRecordTime(
   timestamp: string,
   today: LocalDate,
@@ -31,6 +35,5 @@ export function formatRecordTime(
 ): string {
   const instant = new Date(timestamp);
   const dayLabel = formatRelativeDay(localDate, today);
-  const hasTime = toLocalDate(instant) === localDate && instant > parseLocalDate(localDate);
-  return hasTime ? `${dayLabel}, ${format(instant, 'H:mm')}` : dayLabel;
+  return hasTimeOfDay(instant, localDate) ? `${dayLabel}, ${format(instant, 'H:mm')}` : dayLabel;
 }

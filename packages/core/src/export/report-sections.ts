@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { isBlank, parseLocalDate, toLocalDate } from '../common';
+import { isBlank, parseLocalDate, hasTimeOfDay } from '../common';
 import { findExercise } from '../exercises';
 import {
   entryFieldLabels,
@@ -48,10 +48,9 @@ export function formatRatings(
   return ratings.length > 0 ? `${ratings.join(', ')} (out of ${maximum})` : '';
 }
 
-/** The time is omitted for a backdated entry, which was written on another day. */
 export function formatEntryHeading({ createdAt, localDate }: JournalEntry): string {
   const instant = new Date(createdAt);
-  if (toLocalDate(instant) === localDate) return format(instant, 'EEEE d MMMM yyyy, H:mm');
+  if (hasTimeOfDay(instant, localDate)) return format(instant, 'EEEE d MMMM yyyy, H:mm');
   return format(parseLocalDate(localDate), 'EEEE d MMMM yyyy');
 }
 

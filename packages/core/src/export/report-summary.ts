@@ -1,15 +1,11 @@
 import { formatCount } from '../common';
 import { formatEmotionName, type EmotionRating, type JournalEntry } from '../journal';
-import {
-  calculateMoodChange,
-  formatMoodChange,
-  PANIC_HELP_ID,
-  type PracticeSession,
-} from '../practice';
+import { formatMoodChange, PANIC_HELP_ID, type PracticeSession } from '../practice';
 import {
   calculateMean,
   calculateMeanPair,
   filterCompletePairs,
+  summariseMoodChange,
   summariseReframing,
 } from '../progress';
 import { listDistortionTitles } from './report-sections';
@@ -74,12 +70,12 @@ function buildIntensityFigure(entries: JournalEntry[]): SummaryFigure | undefine
 }
 
 function buildMoodFigure(sessions: PracticeSession[]): SummaryFigure | undefined {
-  const moodChange = calculateMoodChange(sessions);
-  if (!moodChange) return undefined;
+  const { value: moodChange, sampleSize } = summariseMoodChange(sessions);
+  if (moodChange === undefined) return undefined;
   return {
     label: 'Mood change',
-    value: formatMoodChange(moodChange.average),
-    detail: `average of ${formatCount(moodChange.pairCount, 'exercise')}, 0–10`,
+    value: formatMoodChange(moodChange),
+    detail: `average of ${formatCount(sampleSize, 'exercise')}, 0–10`,
   };
 }
 

@@ -45,10 +45,13 @@ function parseDistortions(cell: string): string[] {
 
 function parseEmotions(cell: string): EmotionRating[] {
   const emotions = parseEmotionsCell(cell);
-  if (emotions) return emotions;
-  throw new ImportFormatError(
-    `The emotions ${quoteValue(cell)} need ratings from 0 to 100, like “anxious: 80 to 45; sad: 30”.`,
-  );
+  if (!emotions)
+    throw new ImportFormatError(
+      `The emotions ${quoteValue(cell)} need ratings from 0 to 100, like “anxious: 80 to 45; sad: 30”.`,
+    );
+  if (new Set(emotions.map(({ name }) => name)).size < emotions.length)
+    throw new ImportFormatError(`The emotions ${quoteValue(cell)} list the same one twice.`);
+  return emotions;
 }
 
 export interface BuiltEntry {

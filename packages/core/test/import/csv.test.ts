@@ -60,6 +60,10 @@ describe('one invalid row', () => {
     ['soon,Second,,', '“soon” isn’t a date'],
     [',Second,,', 'It has no date'],
     ['2027-01-06,Second,sad: 101,', 'The emotions “sad: 101” need ratings'],
+    [
+      '2027-01-06,Second,sad: 10; Sad: 20,',
+      'The emotions “sad: 10; Sad: 20” list the same one twice',
+    ],
     ['2027-01-06,,,', 'It has no writing'],
     ['2027-01-06,Second,,One,Two', 'It has more cells'],
     ['2027-01-06,"Second,,', 'It has a quotation mark'],
