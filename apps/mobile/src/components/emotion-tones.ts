@@ -6,7 +6,7 @@ export const emotionFamilyTones: Record<EmotionFamilyId, Tone> = {
   fear: 'blue',
   sadness: 'violet',
   shame: 'rose',
-  anger: 'danger',
+  anger: 'rust',
   strain: 'amber',
   ease: 'green',
 };

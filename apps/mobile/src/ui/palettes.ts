@@ -17,6 +17,8 @@ export const lightPalette = {
   blueContainer: '#DCEDF6',
   rose: '#8E3B45',
   roseContainer: '#FBE2DD',
+  rust: '#8A3410',
+  rustContainer: '#FDD9C0',
   green: '#2A6148',
   greenContainer: '#E0EFD9',
   violet: '#4B4591',
@@ -48,6 +50,8 @@ export const darkPalette: Palette = {
   blueContainer: '#1A3342',
   rose: '#F5B8B4',
   roseContainer: '#3E262B',
+  rust: '#FFB48A',
+  rustContainer: '#48281A',
   green: '#AEDBB0',
   greenContainer: '#1F3527',
   violet: '#C9C0F5',
@@ -74,7 +78,7 @@ export const panicPalette: Palette = {
 
 /** A foreground colour together with the container colour on which it is legible. */
 export type Tone =
-  'neutral' | 'primary' | 'danger' | 'amber' | 'blue' | 'rose' | 'green' | 'violet';
+  'neutral' | 'primary' | 'danger' | 'amber' | 'blue' | 'rose' | 'rust' | 'green' | 'violet';
 
 interface ColorPair {
   foreground: ColorName;

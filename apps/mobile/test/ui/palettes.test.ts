@@ -11,7 +11,7 @@ import {
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_CONTROL_CONTRAST = 3;
 
-const tones = ['neutral', 'primary', 'danger', 'amber', 'blue', 'rose', 'green', 'violet'];
+const tones = ['neutral', 'primary', 'danger', 'amber', 'blue', 'rose', 'rust', 'green', 'violet'];
 const tonePairs = tones.map(getToneColors);
 const textPairs = [
   ...tonePairs,

@@ -1,10 +1,8 @@
 import { describeReply, type Message } from '@cbt/core';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 
 import { useServices } from '../../services/services';
-import { useIsCrisisSheetOpen } from '../crisis/crisis-sheet-provider';
-import { useIsLocked } from '../lock/use-is-locked';
+import { useIsScreenUncovered } from '../crisis/use-is-screen-uncovered';
 
 /**
  * Has the screen reader speak each reply that arrives after the messages have loaded. The reply
@@ -12,10 +10,8 @@ import { useIsLocked } from '../lock/use-is-locked';
  */
 export function useReplyAnnouncement(lastMessage: Message | undefined, isLoaded: boolean): void {
   const { accessibility } = useServices();
-  const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
-  const isCrisisSheetOpen = useIsCrisisSheetOpen();
-  const isVisible = isLoaded && isFocused && !isLocked && !isCrisisSheetOpen;
+  const isUncovered = useIsScreenUncovered();
+  const isVisible = isLoaded && isUncovered;
   const lastId = lastMessage?.id ?? '';
   const replyText = lastMessage?.role === 'assistant' ? describeReply(lastMessage) : undefined;
   const lastSeenId = useRef<string>(undefined);

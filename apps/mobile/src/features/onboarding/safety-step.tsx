@@ -48,5 +48,5 @@ export function SafetyStep({ onBack, onContinue }: SafetyStepProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1.8, borderRadius: radii.card, marginBottom: spacing.xs },
+  picture: { width: '100%', aspectRatio: 1.8, borderRadius: radii.card, marginBottom: spacing.xs },
 });

@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 
 import type { PanicFlow, PanicStage } from './use-panic-flow';
+import { DoubleTapGuard } from '../../components/double-tap-guard';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { layoutStyles, Row } from '../../ui/layout';
@@ -34,6 +35,7 @@ export function PanicFooter({ flow }: { flow: PanicFlow }): ReactElement {
           onPress={isLastStep ? flow.leaveFlow : flow.showNextStep}
           style={layoutStyles.fill}
         />
+        {isLastStep && <DoubleTapGuard />}
       </Row>
       <Button
         label="Crisis resources"

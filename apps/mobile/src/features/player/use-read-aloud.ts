@@ -1,11 +1,10 @@
 import type { Step } from '@cbt/core';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '../../services/services';
 import { useAppStatus } from '../../services/use-device-state';
 import { useSettings } from '../../storage/settings';
-import { useIsLocked } from '../lock/use-is-locked';
+import { useIsScreenUncovered } from '../crisis/use-is-screen-uncovered';
 
 /** Takes only the step, so that the user's answers cannot reach the voice. */
 export function getSpokenInstruction(step: Step): string {
@@ -23,10 +22,9 @@ export function getSpokenInstruction(step: Step): string {
 export function useReadAloud(text: string | undefined, onDone?: () => void): void {
   const { speech } = useServices();
   const { readAloud } = useSettings();
-  const isFocused = useIsFocused();
-  const isLocked = useIsLocked();
+  const isUncovered = useIsScreenUncovered();
   const isInBackground = useAppStatus() === 'background';
-  const canSpeak = readAloud && isFocused && !isLocked && !isInBackground;
+  const canSpeak = readAloud && isUncovered && !isInBackground;
   const handleDone = useEffectEvent(() => onDone?.());
 
   useEffect(() => {

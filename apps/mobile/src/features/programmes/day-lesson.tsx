@@ -93,6 +93,6 @@ export function DayLesson({ status, day, dayIndex, exercise }: DayLessonProps): 
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1.9, borderRadius: radii.card, marginBottom: spacing.xs },
+  picture: { width: '100%', aspectRatio: 1.9, borderRadius: radii.card, marginBottom: spacing.xs },
   heading: { marginTop: spacing.sm },
 });

@@ -47,6 +47,15 @@ describe('read-aloud', () => {
     expect(deviceLog.spokenTexts).toEqual([expect.stringContaining('Chest. Stomach.')]);
   });
 
+  it('stays silent beneath the Crisis sheet', async () => {
+    const { deviceLog } = await openSpeakingPlayerAt('input');
+    await enterText(INPUT_LABEL, 'I want to end my life');
+
+    await pressButton('Next');
+
+    expect(deviceLog.isSpeaking).toBe(false);
+  });
+
   it('never speaks what the user wrote', async () => {
     const answers = [{ answerId: 'location', label: 'Where I felt it', text: 'PRIVATE quote' }];
     const { deviceLog } = await openSpeakingPlayerAt('input', { answers });
