@@ -16,7 +16,7 @@ export function createFakeAuthenticator(): FakeAuthenticator {
     result: 'success',
     promptCount: 0,
     getAvailability: () => Promise.resolve(authenticator.availability),
-    authenticate() {
+    authenticateUser() {
       authenticator.promptCount += 1;
       return Promise.resolve(authenticator.result);
     },

@@ -6,13 +6,13 @@ defineScenes(
   {
     settings: { appLock: true },
     configureFakes: (fakes) =>
-      (fakes.authenticator.authenticate = () => new Promise(() => undefined)),
+      (fakes.authenticator.authenticateUser = () => new Promise(() => undefined)),
   },
   async (page, recordScene) => {
     await waitForText(page, 'Your journal is locked');
     await recordScene('lock');
     await page.evaluate(() => {
-      fakes.authenticator.authenticate = () => Promise.resolve('failed');
+      fakes.authenticator.authenticateUser = () => Promise.resolve('failed');
     });
     await pressButton(page, 'Unlock');
     await waitForText(page, /That didn’t unlock it/);

@@ -14,7 +14,7 @@ export function createAuthenticator(): Authenticator {
       if (!(await hasHardwareAsync())) return 'no-hardware';
       return (await isEnrolledAsync()) ? 'available' : 'not-enrolled';
     },
-    async authenticate(promptText) {
+    async authenticateUser(promptText) {
       // The prompt's own errors, such as not_enrolled, do not prove that there is no passcode.
       if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'no-credentials';
       try {

@@ -58,7 +58,7 @@ export type AuthenticationResult = 'success' | 'failed' | 'no-credentials';
 export interface Authenticator {
   getAvailability: () => Promise<BiometricAvailability>;
   /** Asks for biometrics, with the device passcode as the fallback. */
-  authenticate: (promptText: string) => Promise<AuthenticationResult>;
+  authenticateUser: (promptText: string) => Promise<AuthenticationResult>;
 }
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';

@@ -39,24 +39,24 @@ describe('authenticator', () => {
       success: !disableDeviceFallback,
     }));
 
-    expect(await authenticator.authenticate('Unlock')).toBe('success');
+    expect(await authenticator.authenticateUser('Unlock')).toBe('success');
   });
 
   it.each(['user_cancel', 'lockout', 'not_enrolled'])('fails on the error %s', async (error) => {
     authenticateAsync.mockResolvedValue({ success: false, error });
 
-    expect(await authenticator.authenticate('Unlock')).toBe('failed');
+    expect(await authenticator.authenticateUser('Unlock')).toBe('failed');
   });
 
   it('fails when the prompt cannot be shown', async () => {
     authenticateAsync.mockRejectedValue(new Error('The activity is missing'));
 
-    expect(await authenticator.authenticate('Unlock')).toBe('failed');
+    expect(await authenticator.authenticateUser('Unlock')).toBe('failed');
   });
 
   it('reports a phone with neither biometrics nor a passcode', async () => {
     getEnrolledLevelAsync.mockResolvedValue(SecurityLevel.NONE);
 
-    expect(await authenticator.authenticate('Unlock')).toBe('no-credentials');
+    expect(await authenticator.authenticateUser('Unlock')).toBe('no-credentials');
   });
 });

@@ -2,7 +2,7 @@ import { type } from 'arktype';
 
 import { planIdSchema } from '../subscriptions';
 
-export const storeIdSchema = type("'apple' | 'google'");
+const storeIdSchema = type("'apple' | 'google'");
 export type StoreId = typeof storeIdSchema.infer;
 
 export const plansResponseSchema = type({

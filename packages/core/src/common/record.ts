@@ -1,4 +1,4 @@
-import { type, type ArkErrors } from 'arktype';
+import { type } from 'arktype';
 import { v4 as generateUuid } from 'uuid';
 
 /** The output format of `Date.toISOString`, in which string order equals time order. */
@@ -11,9 +11,4 @@ export type BaseRecord = typeof baseRecordSchema.infer;
 
 export function generateId(): string {
   return generateUuid();
-}
-
-/** Lists the paths that failed validation. arktype's own messages quote the user's text. */
-export function listInvalidPaths(errors: ArkErrors): string[] {
-  return Object.keys(errors.byPath).map((path) => path || '(root)');
 }

@@ -6,13 +6,13 @@ import { useLockController } from '../lock/lock-provider';
 
 /** Unlocks the app without leaving Panic help. The system prompt reports its own failure. */
 export function UnlockButton(): ReactElement {
-  const { authenticate } = useLockController();
+  const { authenticateUser } = useLockController();
   return (
     <Button
       label="Unlock contacts and plan"
       icon={LockOpen}
       variant="tonal"
-      onPress={() => void authenticate('Show your contacts and safety plan')}
+      onPress={() => void authenticateUser('Show your contacts and safety plan')}
     />
   );
 }

@@ -21,7 +21,7 @@ export interface EntryForm {
   editEntry: (changes: Partial<JournalEntry>) => void;
   addEditListener: (listener: () => void) => Unsubscribe;
   /** Shows the errors that prevent `action`, and updates them with each later edit. */
-  validateFor: (action: EntryAction) => EntryError[];
+  validateForm: (action: EntryAction) => EntryError[];
   markSaved: () => void;
 }
 
@@ -34,21 +34,21 @@ export function createEntryForm(
   const edits = createEmitter();
   let attemptedAction: EntryAction | undefined;
 
-  function validateFor(action: EntryAction): EntryError[] {
+  function validateForm(action: EntryAction): EntryError[] {
     attemptedAction = action;
     errors.setValue(validateEntry(entry.getValue(), action));
     return errors.getValue();
   }
 
-  if (initialAction) validateFor(initialAction);
+  if (initialAction) validateForm(initialAction);
   return {
     entry,
     errors,
-    validateFor,
+    validateForm,
     addEditListener: edits.subscribe,
     editEntry(changes) {
       entry.setValue({ ...entry.getValue(), ...changes });
-      if (attemptedAction) validateFor(attemptedAction);
+      if (attemptedAction) validateForm(attemptedAction);
       edits.emit();
     },
     markSaved() {

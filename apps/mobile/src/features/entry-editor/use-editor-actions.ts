@@ -59,7 +59,7 @@ export function useEditorActions(
 
   async function validateAndSave(action: EntryAction): Promise<boolean> {
     guardCrisis(...listEntryTexts(form.entry.getValue()));
-    const errorLocation = locateFirstError(form.validateFor(action));
+    const errorLocation = locateFirstError(form.validateForm(action));
     if (errorLocation) {
       revealField(errorLocation);
       return false;

@@ -22,13 +22,13 @@ function describeAvailability(
 
 export function AppLockRow(): ReactElement {
   const { authenticator } = useServices();
-  const { authenticate } = useLockController();
+  const { authenticateUser } = useLockController();
   const { appLock } = useSettings();
   const updateSettings = useUpdateSettings();
   const [availability = 'available'] = useForegroundQuery(authenticator.getAvailability);
 
   async function changeLock(isOn: boolean): Promise<void> {
-    const result = await authenticate(isOn ? 'Turn on app lock' : 'Turn off app lock');
+    const result = await authenticateUser(isOn ? 'Turn on app lock' : 'Turn off app lock');
     const isConfirmed = isOn ? result === 'success' : result !== 'failed';
     if (isConfirmed) await updateSettings({ appLock: isOn });
     else showToast('info', 'We couldn’t confirm it’s you, so nothing has changed.');

@@ -12,7 +12,7 @@ export interface LockController {
   status: Observable<LockStatus>;
   isLocked: () => boolean;
   /** Unlocks unless the result is `failed`, so a phone with no credentials locks nobody out. */
-  authenticate: (promptText: string) => Promise<AuthenticationResult>;
+  authenticateUser: (promptText: string) => Promise<AuthenticationResult>;
   handleAppStatus: (appStatus: AppStatus) => void;
   /** Keeps the app unlocked behind system UI, until `graceMs` after `openSystemUi` settles. */
   suppressRelock: <Result>(
@@ -47,10 +47,10 @@ export function createLockController(
     }
   }
 
-  async function authenticate(promptText: string): Promise<AuthenticationResult> {
+  async function authenticateUser(promptText: string): Promise<AuthenticationResult> {
     if (status.getValue() === 'locked') status.setValue('prompted');
     try {
-      const result = await suppressRelock(() => authenticator.authenticate(promptText));
+      const result = await suppressRelock(() => authenticator.authenticateUser(promptText));
       if (result !== 'failed') status.setValue('unlocked');
       return result;
     } catch {
@@ -75,5 +75,5 @@ export function createLockController(
     await waitUntil(status, () => !isLocked());
   }
 
-  return { status, isLocked, authenticate, handleAppStatus, suppressRelock, waitUntilUnlocked };
+  return { status, isLocked, authenticateUser, handleAppStatus, suppressRelock, waitUntilUnlocked };
 }

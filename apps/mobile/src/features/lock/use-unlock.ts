@@ -10,18 +10,18 @@ export const PROMPT_DELAY_MS = 300;
 
 /** Prompts by itself once for each locking, when the lock screen is the one in view. */
 export function useUnlock(): { hasFailed: boolean; unlockApp: () => Promise<void> } {
-  const { status, authenticate } = useLockController();
+  const { status, authenticateUser } = useLockController();
   const isAppActive = useAppStatus() === 'active';
   const isPromptDue = useObservable(status) === 'locked' && isAppActive;
   const [hasFailed, setHasFailed] = useState(false);
 
   const unlockApp = useCallback(async () => {
     setHasFailed(false);
-    const result = await authenticate('Unlock your journal');
+    const result = await authenticateUser('Unlock your journal');
     setHasFailed(result === 'failed');
     if (result === 'no-credentials')
       showToast('info', 'App lock needs a passcode. Set one in your phone’s settings.');
-  }, [authenticate]);
+  }, [authenticateUser]);
 
   useFocusEffect(
     useCallback(() => {

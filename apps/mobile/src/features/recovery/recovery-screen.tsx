@@ -16,14 +16,14 @@ import { useLockController } from '../lock/lock-provider';
 /** Shown when the database does not open. The lock setting is unknown, so each action prompts. */
 export function RecoveryScreen(): ReactElement {
   const storageController = useStorageController();
-  const { authenticate } = useLockController();
+  const { authenticateUser } = useLockController();
   const [isBusy, setIsBusy] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isRestoring, setIsRestoring] = useState(false);
 
   async function runAuthenticated(action: () => void | Promise<void>): Promise<void> {
     setIsBusy(true);
-    if ((await authenticate('Confirm it’s you')) !== 'failed') await action();
+    if ((await authenticateUser('Confirm it’s you')) !== 'failed') await action();
     else showToast('info', 'We couldn’t confirm it’s you, so nothing has changed.');
     setIsBusy(false);
   }

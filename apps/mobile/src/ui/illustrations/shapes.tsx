@@ -73,3 +73,14 @@ export function Sparkle({ color, ...placement }: ShapeProps): ReactElement {
     />
   );
 }
+
+export function Stars(): ReactElement {
+  return (
+    <Stroke
+      d="M36 34h0.1M82 66h0.1M120 28h0.1M246 36h0.1M282 78h0.1M322 30h0.1M58 104h0.1M310 112h0.1M204 20h0.1"
+      color="#fff"
+      width={2.6}
+      opacity="0.85"
+    />
+  );
+}

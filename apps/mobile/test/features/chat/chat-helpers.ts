@@ -9,7 +9,7 @@ import { renderApp, REQUEST_DELAY_MS, type RenderAppOptions } from '../../suppor
 export const FIRST_SENTENCE = 'That sounds tiring to carry.';
 export const REPLY_TEXT = `${FIRST_SENTENCE} Let’s settle your body first, then make the next step a little smaller.`;
 
-export const exchange: Partial<Message>[] = [
+const exchange: Partial<Message>[] = [
   { role: 'user', text: 'I keep picturing going blank.' },
   { role: 'assistant', text: 'What happens next?' },
 ];

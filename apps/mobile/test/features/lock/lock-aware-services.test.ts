@@ -12,7 +12,7 @@ async function createUnlockedServices() {
   jest.useFakeTimers();
   const fakes = createFakeServices({ databaseFile: createTestDatabaseFile(), requestDelayMs: 1 });
   const lock = createLockController(fakes, () => true);
-  await lock.authenticate('Unlock');
+  await lock.authenticateUser('Unlock');
   return { fakes, lock, services: createLockAwareServices(fakes, lock) };
 }
 
@@ -88,7 +88,7 @@ describe('a screen beneath the lock', () => {
     void services.files.shareFile(file);
     fakes.authenticator.result = result;
 
-    await lock.authenticate('Unlock');
+    await lock.authenticateUser('Unlock');
     await jest.advanceTimersByTimeAsync(0);
 
     expect(fakes.files.sharedFiles).toEqual(expectedFiles);

@@ -148,7 +148,9 @@ describe('the unlock prompt', () => {
 
   it('leaves the app locked when it throws', async () => {
     const { fakes } = await renderLockedApp();
-    jest.spyOn(fakes.authenticator, 'authenticate').mockRejectedValue(new Error('Sensor fault'));
+    jest
+      .spyOn(fakes.authenticator, 'authenticateUser')
+      .mockRejectedValue(new Error('Sensor fault'));
 
     await pressButton('Unlock');
 

@@ -1,17 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Circle, Path, Rect } from 'react-native-svg';
 
-import { Pine, Stroke } from '../shapes';
+import { Pine, Stars, Stroke } from '../shapes';
 
 export function NightLandscape({ children }: PropsWithChildren): ReactElement {
   return (
     <>
-      <Stroke
-        d="M36 34h0.1M82 66h0.1M120 28h0.1M246 36h0.1M282 78h0.1M322 30h0.1M58 104h0.1M310 112h0.1M204 20h0.1"
-        color="#fff"
-        width={2.6}
-        opacity="0.85"
-      />
+      <Stars />
       <Circle cx="180" cy="96" r="62" fill="#fff" opacity="0.1" />
       <Path d="M0 132q50-26 100 6t70 24h30q40-6 70-26t90-8v40H0z" fill="#5F519F" />
       <Rect x="0" y="162" width="360" height="78" fill="#3A3577" />
