@@ -9,8 +9,8 @@ const ES_MODULE_PACKAGES = [
   'moti',
   'lucide-react-native',
   '@shopify/flash-list',
-  'p-queue',
-  'p-timeout',
+  'p-limit',
+  'yocto-queue',
   'uuid',
 ];
 

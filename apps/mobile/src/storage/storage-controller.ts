@@ -1,4 +1,4 @@
-import PQueue from 'p-queue';
+import limitConcurrency from 'p-limit';
 
 import { openStorage } from './open-storage';
 import type { Storage } from './storage';
@@ -29,7 +29,7 @@ export function createStorageController(
   clock: Clock,
 ): StorageController {
   const state = createObservable<StorageState>({ status: 'opening' });
-  const queue = new PQueue({ concurrency: 1 });
+  const runInOrder = limitConcurrency(1);
 
   async function openDatabase(): Promise<void> {
     if (state.getValue().storage) return;
@@ -65,10 +65,10 @@ export function createStorageController(
 
   return {
     state,
-    open: () => queue.add(openDatabase),
-    close: () => queue.add(closeDatabase),
+    open: () => runInOrder(openDatabase),
+    close: () => runInOrder(closeDatabase),
     archiveAndReopen: (populateStorage) =>
-      queue.add(() => replaceDatabase(() => archiveDatabase(populateStorage))),
-    deleteAllAndReopen: () => queue.add(() => replaceDatabase(databaseFile.deleteAll)),
+      runInOrder(() => replaceDatabase(() => archiveDatabase(populateStorage))),
+    deleteAllAndReopen: () => runInOrder(() => replaceDatabase(databaseFile.deleteAll)),
   };
 }

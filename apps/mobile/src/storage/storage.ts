@@ -1,5 +1,5 @@
 import type { BaseRecord } from '@cbt/core';
-import PQueue from 'p-queue';
+import limitConcurrency from 'p-limit';
 import { createStore, type Store } from 'tinybase/store';
 
 import {
@@ -51,7 +51,7 @@ export function createStorage(
   reopenConnection: () => Promise<SqlConnection>,
 ): Storage {
   const store = createStore();
-  const queue = new PQueue({ concurrency: 1 });
+  const runInOrder = limitConcurrency(1);
   let currentConnection: SqlConnection | undefined = initialConnection;
   let isClosed = false;
 
@@ -74,7 +74,7 @@ export function createStorage(
 
   function enqueueOperation<Result>(operation: Operation<Result>): Promise<Result> {
     if (isClosed) return Promise.reject(new StorageClosedError());
-    return queue.add(() => runOperation(operation));
+    return runInOrder(() => runOperation(operation));
   }
 
   async function readRecords<Item extends BaseRecord>(
@@ -117,7 +117,7 @@ export function createStorage(
       enqueueOperation((connection) => runWriteTransaction(connection, store, runWrites)),
     close: () => {
       isClosed = true;
-      return queue.add(closeConnection);
+      return runInOrder(closeConnection);
     },
   };
 }
