@@ -36,8 +36,8 @@ export function selectEntries(
     parameters.push(parameter);
   }
 
-  const words = normaliseSearchText(searchText).match(/\S+/g);
-  if (words) addCondition(CONTAINS_EVERY_WORD, JSON.stringify(words));
+  const searchTerms = normaliseSearchText(searchText).match(/\S+/g);
+  if (searchTerms) addCondition(CONTAINS_EVERY_WORD, JSON.stringify(searchTerms));
   if (fromDate) addCondition('local_date >= ?', fromDate);
   if (emotionName)
     addCondition(`? IN (SELECT atom FROM ${buildNodesSql('emotions')})`, emotionName);

@@ -12,8 +12,8 @@ import { waitUntil } from '../support/wait-until';
 const USER_TURN = { role: 'user', content: 'I feel tense' } as const;
 
 function listMentionedExercises(requestBody: object) {
-  const words = new Set(JSON.stringify(requestBody).split(/[^a-z-]+/));
-  return exerciseCatalogue.filter(({ id }) => words.has(id));
+  const tokens = new Set(JSON.stringify(requestBody).split(/[^a-z-]+/));
+  return exerciseCatalogue.filter(({ id }) => tokens.has(id));
 }
 
 describe('POST /v1/chat', () => {

@@ -34,11 +34,11 @@ function applyToBothOrders(localDate: LocalDate | undefined): DateText {
 function parseCalendarDate(text: string): DateText {
   const separatedText = text.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
   const numbers = separatedText.match(/\d+/g) ?? [];
-  const words = (text.match(/[a-z]+/g) ?? []).filter((word) => !FILLER_WORD.test(word));
+  const wordTokens = (text.match(/[a-z]+/g) ?? []).filter((word) => !FILLER_WORD.test(word));
   const [first = '', second = '', third = ''] = numbers;
-  const [monthName] = words;
+  const [monthName] = wordTokens;
   const isYearFirst = first.length === 4;
-  if (numbers.length + words.length !== 3) return applyToBothOrders(undefined);
+  if (numbers.length + wordTokens.length !== 3) return applyToBothOrders(undefined);
 
   if (monthName !== undefined) {
     const month = String(MONTHS.indexOf(monthName.slice(0, 3)) + 1);

@@ -32,12 +32,12 @@ export function usePlans(): PlansQuery {
     };
   }, [subscriptionService, anonId, isOnline, retryCount]);
 
-  function retry(): void {
+  function reloadPlans(): void {
     setPlans(undefined);
     setRetryCount((count) => count + 1);
   }
 
-  if (!isOnline) return { status: 'offline', plans: [], retry };
-  if (!plans) return { status: 'loading', plans: [], retry };
-  return { status: plans.length > 0 ? 'ready' : 'failed', plans, retry };
+  if (!isOnline) return { status: 'offline', plans: [], retry: reloadPlans };
+  if (!plans) return { status: 'loading', plans: [], retry: reloadPlans };
+  return { status: plans.length > 0 ? 'ready' : 'failed', plans, retry: reloadPlans };
 }
